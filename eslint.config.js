@@ -1,0 +1,35 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+module.exports = defineConfig([
+  {
+    ignores: [
+      'dist',
+      '.build',
+      '.expo',
+      'android',
+      'ios',
+      'test-results',
+      'src/storage/migrations',
+    ],
+  },
+  expo,
+  {
+    // Types and the import rules already cover these, and they take most of the time.
+    rules: Object.fromEntries(
+      [
+        'namespace',
+        'no-unresolved',
+        'named',
+        'default',
+        'export',
+        'no-named-as-default',
+        'no-named-as-default-member',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { rules: { 'no-empty': 'error' } },
+]);

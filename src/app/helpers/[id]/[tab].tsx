@@ -1,0 +1,1 @@
+export { HelperHomeScreen as default } from '@/features/helpers/helper-home-screen';

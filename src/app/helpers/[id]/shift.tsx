@@ -1,0 +1,1 @@
+export { ShiftDetailsScreen as default } from '@/features/attendance/shift-details-screen';

@@ -1,0 +1,73 @@
+import { totalLeft, type Advance } from './advances';
+import { localDayOf, monthOf, monthsFrom, type Day, type Month } from './calendar';
+import { contractDays, type Contract } from './contract';
+import { sumOf } from './lists';
+import type { Paise } from './money';
+import { calculatePay } from './pay';
+import type { Helper } from './records';
+import { shiftKey } from './statement';
+
+/** A month's stored sums. `frozenPayable` is set when the month is finalised. */
+export type MonthTotals = {
+  month: Month;
+  frozenPayable: Paise | null;
+  extras: Paise;
+  salaryPaid: Paise;
+  advanceAllocated: Paise;
+};
+
+export type MonthBalance = { month: Month; finalised: boolean; payable: Paise; balance: Paise };
+
+/** Where a helper stands over all the months that count, oldest first. */
+export type Account = { helper: Helper; months: MonthBalance[]; advances: Advance[] };
+
+/**
+ * The month in which she was added to the app. The app writes `createdAt` with its offset, so that
+ * the month stays put when the phone changes zone; a time in UTC is read in the device's zone.
+ */
+const addedMonthOf = ({ createdAt }: Helper): Month =>
+  monthOf(createdAt.endsWith('Z') ? localDayOf(new Date(createdAt)) : createdAt);
+
+/** Dues run from the month she was added. Any other month counts once money or a lock is on it. */
+export function countedMonths(helper: Helper, totals: MonthTotals[], today: Day): Month[] {
+  const used = totals.filter(
+    (sums) => sums.frozenPayable !== null || sums.salaryPaid + sums.advanceAllocated > 0,
+  );
+  const sinceAdded = monthsFrom(addedMonthOf(helper), monthOf(today));
+  return [...new Set([...sinceAdded, ...used.map(({ month }) => month)])].sort();
+}
+
+/** `unpaidShifts` holds the `shiftKey` of each unpaid absence: no other mark affects pay. */
+export function monthBalances(
+  contract: Contract,
+  totals: MonthTotals[],
+  unpaidShifts: Set<string>,
+  today: Day,
+): MonthBalance[] {
+  const totalsByMonth = new Map(totals.map((sums) => [sums.month, sums]));
+  const openPayable = (month: Month, extras: Paise) =>
+    calculatePay(
+      month,
+      contractDays(contract, month),
+      (date, shift) => (unpaidShifts.has(shiftKey({ date, shift })) ? 'ABSENT_UNPAID' : 'PRESENT'),
+      extras,
+    ).payable;
+  return countedMonths(contract.helper, totals, today).map((month) => {
+    const sums = totalsByMonth.get(month);
+    const frozen = sums?.frozenPayable ?? null;
+    const payable = frozen ?? openPayable(month, sums?.extras ?? 0);
+    const balance = payable - (sums?.salaryPaid ?? 0) - (sums?.advanceAllocated ?? 0);
+    return { month, finalised: frozen !== null, payable, balance };
+  });
+}
+
+/** The months before `month` that are not square, either way. */
+export const unsettledBefore = (account: Account, month: Month) =>
+  account.months.filter((entry) => entry.month < month && entry.balance !== 0);
+
+/** All dues against all advances. Above zero the household owes her; below it, she owes. */
+export const netOf = ({ months, advances }: Account): Paise =>
+  sumOf(months, ({ balance }) => balance) - totalLeft(advances);
+
+export const isSquare = ({ months, advances }: Account) =>
+  months.every(({ balance }) => balance === 0) && totalLeft(advances) === 0;

@@ -1,0 +1,4 @@
+import type { Statement } from '@/domain/statement';
+import { ScreenScroll } from '@/ui/screen';
+
+export const SalaryTab = (_: { statement: Statement }) => <ScreenScroll>{null}</ScreenScroll>;

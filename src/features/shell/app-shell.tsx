@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { useColors } from '@/ui/theme';
+import { OverlayProvider } from '@/ui/overlays';
+import { Appearance } from './appearance';
+import { ScreenFailure } from './failures';
+import { LedgerProvider } from './ledger-provider';
+import { TodayProvider } from './today-provider';
+
+function Screens() {
+  const colors = useColors();
+  return (
+    <Stack
+      unstable_screenErrorBoundary={ScreenFailure}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    />
+  );
+}
+
+export const AppShell = () => (
+  <LedgerProvider>
+    <TodayProvider>
+      <Appearance>
+        <OverlayProvider>
+          <Screens />
+        </OverlayProvider>
+      </Appearance>
+    </TodayProvider>
+  </LedgerProvider>
+);

@@ -1,0 +1,12 @@
+import type { Catalogue } from '../catalogue';
+import { common } from './common';
+import { home } from './home';
+import { marking } from './marking';
+import { problems } from './problems';
+
+export const hi: Catalogue = {
+  ...common,
+  ...home,
+  ...marking,
+  ...problems,
+};

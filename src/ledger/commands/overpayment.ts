@@ -1,0 +1,57 @@
+import { withoutParts } from '../../domain/book';
+import { addMonths, type Month } from '../../domain/calendar';
+import { sumOf } from '../../domain/lists';
+import { spread } from '../../domain/money';
+import { Refusal } from '../../domain/refusal';
+import { worksAfter } from '../../domain/settlement';
+import { statementOf } from '../../domain/statement';
+import { added, changed } from '../change';
+import type { Command } from '../command';
+import { loadBook } from '../load';
+import { newPayment } from './payments';
+
+type Carry = { helperId: string; month: Month; to: 'NEXT_MONTH' | 'ADVANCE' };
+
+/**
+ * Squares an overpaid month. The surplus is split off its latest payments, keeping their dates and
+ * methods, so what was handed over stays true. Any surplus beyond those goes back to its advance.
+ */
+export const carryOverpayment: Command<Carry> = async (context, { helperId, month, to }) => {
+  const statement = statementOf(await loadBook(context.db, helperId, month), month, context.today);
+  if (statement.balance >= 0) throw new Refusal({ code: 'notOverpaid', month });
+  if (to === 'NEXT_MONTH' && !worksAfter(statement, month))
+    throw new Refusal({ code: 'noNextMonth' });
+
+  const amountOf = ({ amountPaise }: { amountPaise: number }) => amountPaise;
+  const fromPayments = spread(-statement.balance, [...statement.payments].reverse(), amountOf);
+  const fromAdvances = spread(
+    -statement.balance - sumOf(fromPayments, ({ paise }) => paise),
+    statement.advances
+      .flatMap(({ allocations }) => allocations.filter((part) => part.periodMonth === month))
+      .reverse(),
+    amountOf,
+  );
+  const less = <Row extends { amountPaise: number }>(row: Row, paise: number) =>
+    row.amountPaise === paise ? null : { ...row, amountPaise: row.amountPaise - paise };
+
+  await context.write([
+    ...fromPayments.flatMap(({ source, paise }) => {
+      const before = withoutParts(source);
+      const unlinked = { ...before, extraId: null };
+      const destination =
+        to === 'ADVANCE'
+          ? {
+              type: 'ADVANCE' as const,
+              periodMonth: null,
+              settledWith: null,
+              instalmentPaise: paise,
+            }
+          : { periodMonth: addMonths(month, 1), settledWith: before.settledWith ?? month };
+      return [
+        changed('payments', before, less(unlinked, paise)),
+        added('payments', newPayment(context, { ...unlinked, ...destination, amountPaise: paise })),
+      ];
+    }),
+    ...fromAdvances.map(({ source, paise }) => changed('allocations', source, less(source, paise))),
+  ]);
+};

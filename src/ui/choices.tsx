@@ -1,0 +1,105 @@
+import { Field, type FieldProps } from './field';
+import { layout, Row } from './layout';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { RADIUS, SPACE, TARGET, themedStyles } from './theme';
+
+type Option<Value> = { value: Value; label: string; spokenLabel?: string };
+
+type ChipProps = Omit<Option<unknown>, 'value'> & {
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress: () => void;
+};
+
+export function Chip({ label, spokenLabel, role, checked, onPress }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-checked={checked}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.chip, checked && styles.checked]}
+    >
+      <Text variant={checked ? 'label' : 'body'} style={layout.centredText}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export type ChoiceProps<Value> = FieldProps & {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+};
+
+/** One of a few options. */
+export function Choice<Value>({ options, value, onChange, ...field }: ChoiceProps<Value>) {
+  return (
+    <Field {...field}>
+      <Row wrap role="radiogroup" aria-label={field.label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            {...option}
+            role="radio"
+            checked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+type MultiChoiceProps<Value> = FieldProps & {
+  options: readonly Option<Value>[];
+  value: Value[];
+  onChange: (value: Value[]) => void;
+};
+
+/** Any of a few options. */
+export function MultiChoice<Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: MultiChoiceProps<Value>) {
+  const toggle = (one: Value) =>
+    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
+  return (
+    <Field {...field}>
+      <Row wrap role="group" aria-label={field.label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            {...option}
+            role="checkbox"
+            checked={value.includes(option.value)}
+            onPress={() => toggle(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    minWidth: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  checked: {
+    backgroundColor: colors.selected,
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+}));

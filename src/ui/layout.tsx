@@ -1,0 +1,42 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { RADIUS, SPACE, themedStyles } from './theme';
+
+type Props = ViewProps & { gap?: keyof typeof SPACE };
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Takes the room left in a row, and wraps its text instead of pushing its neighbours out. */
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  centredText: { textAlign: 'center' },
+});
+
+export const Column = ({ gap, style, ...props }: Props) => (
+  <View {...props} style={[gap && { gap: SPACE[gap] }, style]} />
+);
+
+export const Row = ({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }) => (
+  <View {...props} style={[layout.row, wrap && layout.wrap, { gap: SPACE[gap] }, style]} />
+);
+
+export function Card({ gap = 'sm', style, ...props }: Props) {
+  return <Column gap={gap} {...props} style={[useStyles().card, style]} />;
+}
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    padding: SPACE.md,
+  },
+  divider: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,53 @@
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themedStyles } from './theme';
+
+// Devanagari has marks above and below the line, and clips under a tighter line height.
+const variants = StyleSheet.create({
+  display: { fontSize: 32, lineHeight: 44, fontWeight: '700' },
+  title: { fontSize: 22, lineHeight: 32, fontWeight: '700' },
+  heading: { fontSize: 17, lineHeight: 26, fontWeight: '700' },
+  body: { fontSize: 15, lineHeight: 23 },
+  label: { fontSize: 15, lineHeight: 23, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 20 },
+});
+
+const useTones = themedStyles((colors) => ({
+  normal: { color: colors.text },
+  muted: { color: colors.muted },
+  primary: { color: colors.primary },
+  danger: { color: colors.danger },
+}));
+
+type Props = TextProps & {
+  variant?: keyof typeof variants;
+  tone?: keyof ReturnType<typeof useTones>;
+  /** For text on a tint, in place of a tone. */
+  color?: string;
+  /** The language of the text, for the screen reader, where it isn't the app's. */
+  language?: string;
+};
+
+export function Text({
+  variant = 'body',
+  tone = 'normal',
+  color,
+  language,
+  style,
+  ...props
+}: Props) {
+  const tones = useTones();
+  const spoken =
+    language && (Platform.OS === 'web' ? { lang: language } : { accessibilityLanguage: language });
+  return (
+    <NativeText
+      {...spoken}
+      {...props}
+      style={[variants[variant], tones[tone], color !== undefined && { color }, style]}
+    />
+  );
+}
+
+/** A heading inside a screen, under its title. */
+export const Heading = (props: Props) => (
+  <Text variant="heading" role="heading" {...{ 'aria-level': 2 }} {...props} />
+);

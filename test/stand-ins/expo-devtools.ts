@@ -1,0 +1,5 @@
+// The real module dials a development server.
+export const getDevToolsPluginClientAsync = async () => ({
+  addMessageListener() {},
+  sendMessage() {},
+});
