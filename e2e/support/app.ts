@@ -6,10 +6,12 @@ export async function openAt(page, time, url = '/') {
   await page.goto(url);
 }
 
-export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
 export const tap = (page, name) => button(page, name).click();
 export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-export const type = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+export const type = (page, name, text) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const amount = (page, name) => page.getByTestId(`amount-${name}`);
 

@@ -7,8 +7,8 @@ export type HelperTab = (typeof HELPER_TABS)[number];
 
 type HelperPage =
   | HelperTab
-  | ('edit' | 'shift' | 'terms' | 'range' | 'swap' | 'import')
-  | ('payment' | 'advance' | 'extra' | 'settle' | 'final' | 'slip');
+  | ('edit' | 'shift' | 'terms' | 'range' | 'swap')
+  | ('payment' | 'advance' | 'extra' | 'settle' | 'final');
 
 type Params = Record<string, string | undefined>;
 

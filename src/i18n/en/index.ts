@@ -1,11 +1,15 @@
 import { common } from './common';
+import { helpers } from './helpers';
 import { home } from './home';
 import { marking } from './marking';
 import { problems } from './problems';
+import { salary } from './salary';
 
 export const en = {
   ...common,
+  ...helpers,
   ...home,
   ...marking,
   ...problems,
+  ...salary,
 };

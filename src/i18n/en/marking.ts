@@ -24,8 +24,6 @@ export const marking = {
     swap: 'Swap a day off',
     giveAdvance: 'Give an advance',
     payVisit: 'Pay extra for this visit',
-    extraVisit: '{{name}} came outside the schedule',
-    addExtra: 'Add {{amount}}',
     editDates: 'Edit dates',
     locked: '{{month}} is finalised',
     lockedWhy: 'Its attendance is read-only. To change it, reopen the month from Salary.',

@@ -1,12 +1,16 @@
 import type { Catalogue } from '../catalogue';
 import { common } from './common';
+import { helpers } from './helpers';
 import { home } from './home';
 import { marking } from './marking';
 import { problems } from './problems';
+import { salary } from './salary';
 
 export const hi: Catalogue = {
   ...common,
+  ...helpers,
   ...home,
   ...marking,
   ...problems,
+  ...salary,
 };

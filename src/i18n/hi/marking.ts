@@ -26,8 +26,6 @@ export const marking: Pick<Catalogue, 'marking'> = {
     swap: 'छुट्टी का दिन बदलें',
     giveAdvance: 'एडवांस दें',
     payVisit: 'इस बार आने का अलग पैसा दें',
-    extraVisit: '{{name}} का आना तय समय से अलग था',
-    addExtra: '{{amount}} जोड़ें',
     editDates: 'तारीख़ें बदलें',
     locked: '{{month}} का हिसाब पक्का है',
     lockedWhy: 'इसकी हाज़िरी सिर्फ़ देखी जा सकती है। बदलने के लिए तनख़्वाह टैब से महीना फिर खोलें।',

@@ -26,8 +26,6 @@ export const marking: Pick<Catalogue, 'marking'> = {
     swap: 'सुट्टीचा दिवस बदला',
     giveAdvance: 'उचल द्या',
     payVisit: 'या खेपेचे जादा पैसे द्या',
-    extraVisit: '{{name}} ची ही खेप वेळापत्रकाबाहेरची आहे',
-    addExtra: '{{amount}} जोडा',
     editDates: 'तारखा बदला',
     locked: '{{month}} चा हिशोब पक्का आहे',
     lockedWhy: 'याची हजेरी फक्त पाहता येते. बदलायची असल्यास पगार टॅबमधून महिना पुन्हा उघडा.',

@@ -1,0 +1,81 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from '@playwright/test';
+import { addHelper, amount, choose, markDay, openAt, openTab, tap, type } from './support/app';
+
+async function finaliseJune(page) {
+  await openAt(page, '2026-06-30T09:00:00');
+  await addHelper(page);
+  await page.clock.fastForward(3 * 24 * 3600_000);
+  await openTab(page, 'Salary');
+  await tap(page, 'Finalise');
+  await expect(page.getByText('52 shifts are not marked')).toBeVisible();
+  await tap(page, 'Finalise anyway');
+  await expect(page.getByText('Finalised', { exact: true })).toBeVisible();
+}
+
+test('acceptance check 5: a raise leaves the finalised month alone', async ({ page }) => {
+  await finaliseJune(page);
+  await tap(page, 'Edit');
+  await tap(page, 'Change salary or schedule');
+  await type(page, 'Monthly salary', '7000');
+  await tap(page, 'Save');
+  await expect(page.getByText('From 1 July 2026')).toBeVisible();
+  await tap(page, 'Close');
+  await expect(amount(page, 'base')).toHaveText('₹6,000.00');
+  await tap(page, 'Next month');
+  await expect(amount(page, 'base')).toHaveText('₹7,000.00');
+});
+
+test('acceptance check 6: a finalised day is read-only until the month is reopened', async ({
+  page,
+}) => {
+  await finaliseJune(page);
+  await openTab(page, 'Calendar');
+  await tap(page, /^10 June, morning/);
+  await expect(page.getByText('June 2026 is finalised')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+  await tap(page, 'Go to Salary');
+  await tap(page, 'Reopen');
+  await page.getByRole('dialog').getByRole('button', { name: 'Reopen' }).click();
+  await openTab(page, 'Calendar');
+  await markDay(page, '10 June', 'Morning: Absent');
+  await openTab(page, 'Salary');
+  await expect(amount(page, 'deduction')).toHaveText('−₹115.38');
+});
+
+test('acceptance check 7: an advance, a part payment and an overpayment', async ({ page }) => {
+  await openAt(page, '2026-06-30T09:00:00');
+  await addHelper(page);
+  const pay = async (typed, ...choices) => {
+    await openTab(page, 'Payments');
+    await tap(page, 'Add payment');
+    for (const choice of choices) await choose(page, choice);
+    await type(page, 'Amount', typed);
+    await tap(page, 'Save');
+    await openTab(page, 'Salary');
+  };
+  await pay('1000', 'Advance', 'This month');
+  await pay('4000', 'UPI');
+  await expect(amount(page, 'balance')).toHaveText('₹1,000.00');
+  await pay('1500');
+  await expect(amount(page, 'balance')).toHaveText('Overpaid by ₹500.00');
+});
+
+test('acceptance check 8: the CSV has a row a day, with Marathi notes intact', async ({ page }) => {
+  await openAt(page, '2026-06-30T09:00:00');
+  await addHelper(page);
+  await tap(page, /^10 June, morning/);
+  await tap(page, 'Morning details');
+  await type(page, 'Notes', 'आज उशीर झाला');
+  await tap(page, 'Save');
+  await openTab(page, 'Salary');
+  await tap(page, 'PDF or CSV');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByTestId('export-csv').click(),
+  ]);
+  const csv = readFileSync(await download.path(), 'utf8');
+  expect(csv.startsWith('\uFEFF"Date"')).toBe(true);
+  expect(csv.trim().split('\r\n')).toHaveLength(31);
+  expect(csv).toMatch(/"2026-06-10".*AM: आज उशीर झाला/);
+});

@@ -1,0 +1,14 @@
+// Catches imports that only the web build accepts. Hermes's compiler doesn't ship for Arm Linux.
+import { expo } from './expo.mjs';
+
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+expo([
+  'export',
+  '--platform',
+  'android',
+  '--platform',
+  'ios',
+  '--output-dir',
+  '.build/phones',
+  ...bytecode,
+]);

@@ -1,0 +1,1 @@
+export { EditHelperScreen as default } from '@/features/helpers/edit-helper-screen';

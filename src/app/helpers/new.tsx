@@ -1,0 +1,1 @@
+export { AddHelperScreen as default } from '@/features/helpers/add-helper-screen';

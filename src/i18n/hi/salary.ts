@@ -1,0 +1,42 @@
+import type { Catalogue } from '../catalogue';
+
+export const salary: Pick<Catalogue, 'salary' | 'calendar'> = {
+  salary: {
+    stillToPay: 'देना बाकी',
+    balance: 'बाकी',
+    base: 'तनख़्वाह',
+    workingDays_one: 'काम का {{count}} दिन',
+    workingDays_other: 'काम के {{count}} दिन',
+    shifts_one: '{{count}} पाली',
+    shifts_other: '{{count}} पालियाँ',
+    atRate: '{{shifts}}, हर एक {{rate}}',
+    baseAdjustment: 'पूरे एक महीने के बराबर करने को: {{amount}}',
+    deduction: 'ग़ैरहाज़िरी की कटौती',
+    deductionAdjustment: 'तनख़्वाह के बराबर करने को: {{amount}}',
+    extras: 'ऊपर से',
+    payable: 'कुल बनता है',
+    paid: 'दिए',
+    fromAdvance: 'एडवांस से',
+    counts: {
+      PRESENT: '{{total}} हाज़िर',
+      ABSENT_UNPAID: '{{total}} ग़ैरहाज़िर',
+      PAID_LEAVE: '{{total}} तनख़्वाह वाली छुट्टी',
+      WEEKLY_OFF: '{{total}} हफ़्ते की छुट्टी',
+      HOUSEHOLD_CANCELLED: '{{total}} हमने मना किया',
+      NOT_MARKED: '{{total}} हाज़िरी बाकी',
+    },
+    upcoming: '({{total}} अभी आनी हैं)',
+    offSchedule: '{{total}} तय समय से बाहर',
+    earlier: 'पहले {{amount}} पर पक्का हुआ था',
+    recordPayment: 'भुगतान लिखें',
+    settle: '{{month}} का हिसाब करें',
+    finalise: 'पक्का करें',
+    finalised: '{{month}} पक्का हुआ',
+    reopen: 'फिर खोलें',
+    export: 'PDF या CSV',
+  },
+  calendar: {
+    payable: 'हाज़िरी के हिसाब से {{month}} का',
+    seeWhy: 'हिसाब देखें',
+  },
+};

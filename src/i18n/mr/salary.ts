@@ -1,0 +1,42 @@
+import type { Catalogue } from '../catalogue';
+
+export const salary: Pick<Catalogue, 'salary' | 'calendar'> = {
+  salary: {
+    stillToPay: 'देणे बाकी',
+    balance: 'बाकी',
+    base: 'पगार',
+    workingDays_one: 'कामाचा {{count}} दिवस',
+    workingDays_other: 'कामाचे {{count}} दिवस',
+    shifts_one: '{{count}} पाळी',
+    shifts_other: '{{count}} पाळ्या',
+    atRate: '{{shifts}}, प्रत्येकी {{rate}}',
+    baseAdjustment: 'बरोबर एक महिना करण्यासाठी: {{amount}}',
+    deduction: 'खाड्याची कपात',
+    deductionAdjustment: 'पगाराइतके करण्यासाठी: {{amount}}',
+    extras: 'जादा',
+    payable: 'एकूण देणे',
+    paid: 'दिले',
+    fromAdvance: 'उचलीतून',
+    counts: {
+      PRESENT: '{{total}} हजर',
+      ABSENT_UNPAID: '{{total}} खाडा',
+      PAID_LEAVE: '{{total}} पगारी रजा',
+      WEEKLY_OFF: '{{total}} आठवड्याची सुट्टी',
+      HOUSEHOLD_CANCELLED: '{{total}} आम्ही नको म्हटले',
+      NOT_MARKED: '{{total}} नोंद बाकी',
+    },
+    upcoming: '({{total}} अजून यायच्या)',
+    offSchedule: '{{total}} वेळापत्रकाबाहेर',
+    earlier: 'आधी {{amount}} वर पक्का झाला होता',
+    recordPayment: 'दिलेले पैसे नोंदवा',
+    settle: '{{month}} चा हिशोब करा',
+    finalise: 'पक्का करा',
+    finalised: '{{month}} पक्का झाला',
+    reopen: 'पुन्हा उघडा',
+    export: 'PDF किंवा CSV',
+  },
+  calendar: {
+    payable: 'हजेरीनुसार {{month}} चे देणे',
+    seeWhy: 'हिशोब पाहा',
+  },
+};
