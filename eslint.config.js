@@ -32,4 +32,18 @@ module.exports = defineConfig([
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { rules: { 'no-empty': 'error' } },
+  {
+    // Hermes lacks these, and tests on Node wouldn't notice. The `lib` setting catches `toSorted`.
+    files: ['src/**'],
+    ignores: ['**/*.web.ts', '**/*.test.ts', '**/*.test.tsx'],
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'document', 'window', 'navigator'],
+      'no-restricted-properties': [
+        'error',
+        ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'].map(
+          (property) => ({ object: 'Intl', property }),
+        ),
+      ],
+    },
+  },
 ]);

@@ -9,7 +9,11 @@ const site = fileURLToPath(new URL('../dist', import.meta.url));
 
 createServer(sirv(site, { single: true, etag: true }))
   .on('error', (error) => {
-    console.error(error.code === 'EADDRINUSE' ? `Port ${port} is already in use.` : error.message);
+    console.error(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it: at another port the browser would show an empty ledger.`
+        : error.message,
+    );
     process.exit(1);
   })
   .listen(port, HOST, () => console.log(`Helper Ledger is at http://${HOST}:${port}`));

@@ -19,7 +19,10 @@ export const Column = ({ gap, style, ...props }: Props) => (
 );
 
 export const Row = ({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }) => (
-  <View {...props} style={[layout.row, wrap && layout.wrap, { gap: SPACE[gap] }, style]} />
+  <View
+    {...props}
+    style={[layout.row, wrap && layout.wrap, { columnGap: SPACE[gap], rowGap: SPACE[gap] }, style]}
+  />
 );
 
 export function Card({ gap = 'sm', style, ...props }: Props) {

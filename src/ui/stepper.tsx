@@ -32,6 +32,6 @@ export function Stepper({ label, previous, next, onPressLabel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, flexShrink: 1, justifyContent: 'space-between' },
+  row: { columnGap: 0, flexShrink: 1, justifyContent: 'space-between' },
   label: { minWidth: 116, flexShrink: 1, justifyContent: 'center' },
 });

@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   halves: { flexDirection: 'row', gap: 1 },
   half: { flex: 1, width: 'auto' },
   morning: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-  evening: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  evening: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   legend: { rowGap: SPACE.xs, paddingHorizontal: SPACE.xs },
   swatch: { width: 20, height: 20, borderRadius: 6 },
 });

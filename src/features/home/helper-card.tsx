@@ -33,7 +33,7 @@ export function HelperCard({ statement, account }: { statement: Statement; accou
         : t('home.onBreak');
 
   return (
-    <Card style={styles.card}>
+    <Card gap="xs" style={styles.card}>
       <Row wrap style={styles.top}>
         <Tappable
           style={styles.name}
@@ -88,8 +88,8 @@ export function HelperCard({ statement, account }: { statement: Statement; accou
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.xs, gap: 0 },
+  card: { paddingTop: 0 },
   top: { rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingBottom: 2 },
-  tiles: { gap: 0, marginRight: -SPACE.md },
+  tiles: { columnGap: 0, marginRight: -SPACE.md },
 });

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
@@ -29,9 +29,10 @@ export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed
   const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control: form.control });
   const busy = useRef(false);
-  const allowLeaving = usePreventRemove(isDirty, async ({ repeat }) => {
+  const [leaving, setLeaving] = useState(false);
+  const allowLeaving = usePreventRemove(isDirty && !leaving, async ({ repeat }) => {
     if (!(await confirmDiscard())) return;
-    allowLeaving();
+    setLeaving(true);
     repeat();
   });
 
@@ -39,6 +40,7 @@ export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed
     if (busy.current) return;
     busy.current = true;
     if (await action()) {
+      setLeaving(true);
       allowLeaving();
       goBack();
     } else {

@@ -3,7 +3,7 @@ import { isStale } from '@/ledger/command';
 import type { Ledger } from '@/ledger/ledger';
 
 // By default results wait for a timer, and a tile would flash back before its new status arrives.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 /** Reads again what is on screen, and forgets the rest so that no old figure is ever shown. */
 export function refresh(client: QueryClient, predicate?: (query: CachedQuery) => boolean) {
