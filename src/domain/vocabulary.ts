@@ -18,7 +18,6 @@ export const LANGUAGES = ['en', 'hi', 'mr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const DAY_BASES = ['SCHEDULED', 'CALENDAR', 'FIXED_30'] as const;
-export type DayBasis = (typeof DAY_BASES)[number];
 
 export const METHODS = ['CASH', 'UPI', 'BANK'] as const;
 export type Method = (typeof METHODS)[number];
