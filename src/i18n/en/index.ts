@@ -2,6 +2,7 @@ import { common } from './common';
 import { helpers } from './helpers';
 import { home } from './home';
 import { marking } from './marking';
+import { payments } from './payments';
 import { problems } from './problems';
 import { salary } from './salary';
 
@@ -10,6 +11,7 @@ export const en = {
   ...helpers,
   ...home,
   ...marking,
+  ...payments,
   ...problems,
   ...salary,
 };

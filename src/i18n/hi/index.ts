@@ -3,6 +3,7 @@ import { common } from './common';
 import { helpers } from './helpers';
 import { home } from './home';
 import { marking } from './marking';
+import { payments } from './payments';
 import { problems } from './problems';
 import { salary } from './salary';
 
@@ -11,6 +12,7 @@ export const hi: Catalogue = {
   ...helpers,
   ...home,
   ...marking,
+  ...payments,
   ...problems,
   ...salary,
 };
