@@ -1,0 +1,1 @@
+export { ExtraScreen as default } from '@/features/payments/extra-screen';

@@ -1,0 +1,76 @@
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { monthOf } from '@/domain/calendar';
+import { rupees } from '@/domain/money';
+import { useWords } from '@/i18n/use-words';
+import { advanceQuery } from '@/ledger/queries/advance';
+import { statementQuery } from '@/ledger/queries/statements';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { helperHref, open, useHelperParams } from '../shared/routes';
+import { useLedgerQuery } from '../shared/use-ledger';
+import { AdvanceHistory } from './advance-history';
+import { AllocateSheet, RepaySheet } from './advance-sheets';
+import { GoneScreen } from './gone-screen';
+
+export function AdvanceScreen() {
+  const words = useWords();
+  const { t } = words;
+  const { helperId, month } = useHelperParams();
+  const { payment = '' } = useLocalSearchParams<{ payment?: string }>();
+  const statement = useLedgerQuery(statementQuery(helperId, month));
+  const advance = useLedgerQuery(advanceQuery(payment));
+  const [sheet, setSheet] = useState<'allocate' | 'repay' | null>(null);
+  if (!statement || advance === undefined) return null;
+  if (advance?.helperId !== helperId) return <GoneScreen title={t('paymentType.ADVANCE')} />;
+
+  const { left, date, method, note, instalmentPaise } = advance;
+  // The form finds it in a statement, and a cleared advance isn't in every month's.
+  const editHref = helperHref(helperId, 'payment', {
+    payment,
+    month: left > 0 ? month : monthOf(date),
+  });
+  const given = t('payments.advance.given', {
+    amount: rupees(advance.amountPaise),
+    date: words.dayWithYear(date),
+  });
+  const close = () => setSheet(null);
+  return (
+    <Screen
+      title={t('paymentType.ADVANCE')}
+      subtitle={statement.helper.name}
+      actions={<IconButton icon={Pencil} label={t('common.edit')} onPress={() => open(editHref)} />}
+    >
+      <Card gap="xs">
+        <Text variant="display" testID="advance-left">
+          {left > 0
+            ? t('payments.advance.left', { amount: rupees(left) })
+            : t('payments.advance.cleared')}
+        </Text>
+        <Text tone="muted">{`${given} · ${t(`method.${method}`)}`}</Text>
+        {instalmentPaise !== null && (
+          <Text tone="muted">
+            {t('payments.advance.perMonth', { amount: rupees(instalmentPaise) })}
+          </Text>
+        )}
+        {note ? <Text>{note}</Text> : null}
+      </Card>
+      {left > 0 && (
+        <>
+          <Button label={t('payments.advance.allocate')} onPress={() => setSheet('allocate')} />
+          <Button
+            kind="outline"
+            label={t('payments.advance.repay')}
+            onPress={() => setSheet('repay')}
+          />
+        </>
+      )}
+      <AdvanceHistory advance={advance} />
+      {sheet === 'allocate' && <AllocateSheet advance={advance} month={month} onClose={close} />}
+      {sheet === 'repay' && <RepaySheet advance={advance} onClose={close} />}
+    </Screen>
+  );
+}
