@@ -92,7 +92,7 @@ export function RepaySheet(props: Props) {
   const { id: paymentId, left, date } = props.advance;
   const form = useForm({
     resolver: zodResolver(repaymentSchema),
-    defaultValues: { date: today, kind: 'REPAID', amountPaise: amountText(left) },
+    defaultValues: { date: today, kind: 'REPAID' as const, amountPaise: amountText(left) },
   });
   const { control } = form;
   return (

@@ -39,7 +39,7 @@ function PaymentForm({ statement, payment, ...initial }: Props) {
       method: payment?.method ?? initial.method,
       date: payment?.date ?? today,
       month: payment?.type === 'SALARY' ? paidMonthOf(payment) : statement.month,
-      recovery: payment?.instalmentPaise ? 'INSTALMENTS' : 'LATER',
+      recovery: payment?.instalmentPaise ? ('INSTALMENTS' as const) : ('LATER' as const),
       instalment: payment?.instalmentPaise ? amountText(payment.instalmentPaise) : '',
       note: payment?.note ?? '',
     },
