@@ -90,6 +90,6 @@ export function HelperCard({ statement, account }: { statement: Statement; accou
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   top: { rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingBottom: 2 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingTop: SPACE.sm },
   tiles: { columnGap: 0, marginRight: -SPACE.md },
 });

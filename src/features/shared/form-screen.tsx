@@ -1,9 +1,10 @@
 import { usePreventRemove } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
+import { useOverlays } from '@/ui/overlays';
 import { goBack, Screen, type ScreenProps } from '@/ui/screen';
 import { useConfirmDiscard } from './use-confirm-discard';
 
@@ -28,6 +29,9 @@ export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed
   const { t } = useWords();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control: form.control });
+  const { toast } = useOverlays();
+  // An earlier Undo, sitting just above Save, would be taken for part of this form.
+  useEffect(() => toast(null), [toast]);
   const busy = useRef(false);
   const [leaving, setLeaving] = useState(false);
   const allowLeaving = usePreventRemove(isDirty && !leaving, async ({ repeat }) => {
