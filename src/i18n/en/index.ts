@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { common } from './common';
 import { helpers } from './helpers';
 import { home } from './home';
@@ -7,6 +8,7 @@ import { problems } from './problems';
 import { salary } from './salary';
 
 export const en = {
+  ...backup,
   ...common,
   ...helpers,
   ...home,

@@ -1,4 +1,5 @@
 import type { Catalogue } from '../catalogue';
+import { backup } from './backup';
 import { common } from './common';
 import { helpers } from './helpers';
 import { home } from './home';
@@ -8,6 +9,7 @@ import { problems } from './problems';
 import { salary } from './salary';
 
 export const mr: Catalogue = {
+  ...backup,
   ...common,
   ...helpers,
   ...home,
