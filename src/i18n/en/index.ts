@@ -4,8 +4,11 @@ import { helpers } from './helpers';
 import { home } from './home';
 import { marking } from './marking';
 import { payments } from './payments';
+import { planning } from './planning';
 import { problems } from './problems';
 import { salary } from './salary';
+import { settings } from './settings';
+import { settling } from './settling';
 
 export const en = {
   ...backup,
@@ -14,6 +17,9 @@ export const en = {
   ...home,
   ...marking,
   ...payments,
+  ...planning,
   ...problems,
   ...salary,
+  ...settings,
+  ...settling,
 };

@@ -5,8 +5,11 @@ import { helpers } from './helpers';
 import { home } from './home';
 import { marking } from './marking';
 import { payments } from './payments';
+import { planning } from './planning';
 import { problems } from './problems';
 import { salary } from './salary';
+import { settings } from './settings';
+import { settling } from './settling';
 
 export const hi: Catalogue = {
   ...backup,
@@ -15,6 +18,9 @@ export const hi: Catalogue = {
   ...home,
   ...marking,
   ...payments,
+  ...planning,
   ...problems,
   ...salary,
+  ...settings,
+  ...settling,
 };

@@ -1,0 +1,21 @@
+export const planning = {
+  range: {
+    title: 'Mark dates',
+    pick: 'Tap the first day, then the last.',
+    away: 'Away: paid leave first, then unpaid',
+    now: 'Change in pay',
+    later: 'Once the planned days are confirmed',
+    replaces: 'Marks replaced: {{total}}',
+    saved: 'Shifts changed: {{total}}',
+  },
+  swap: {
+    worksOn: 'Works on this day off',
+    restsOn: 'Takes this day off instead',
+    saved: 'Day off swapped, with no cut in pay',
+  },
+  catchUp: {
+    hint: 'Tap a day to mark an exception.',
+    rest: 'The rest came',
+    empty: 'Every earlier shift is marked',
+  },
+} as const;

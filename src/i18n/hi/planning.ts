@@ -1,0 +1,23 @@
+import type { Catalogue } from '../catalogue';
+
+export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
+  range: {
+    title: 'कई दिन की हाज़िरी',
+    pick: 'पहला दिन दबाएँ, फिर आख़िरी।',
+    away: 'छुट्टी: पहले तनख़्वाह वाली, फिर कटौती',
+    now: 'तनख़्वाह में फ़र्क़',
+    later: 'तय दिन पक्के होने पर',
+    replaces: 'बदलने वाली हाज़िरी: {{total}}',
+    saved: 'बदली गई पालियाँ: {{total}}',
+  },
+  swap: {
+    worksOn: 'इस छुट्टी के दिन काम',
+    restsOn: 'बदले में इस दिन छुट्टी',
+    saved: 'छुट्टी का दिन बदला, पैसा नहीं कटेगा',
+  },
+  catchUp: {
+    hint: 'जो दिन अलग था उसे दबाएँ।',
+    rest: 'बाकी सब दिन आए',
+    empty: 'पिछली सारी हाज़िरी लगी है',
+  },
+};

@@ -1,0 +1,23 @@
+import type { Catalogue } from '../catalogue';
+
+export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
+  range: {
+    title: 'अनेक दिवसांची नोंद',
+    pick: 'पहिला दिवस दाबा, मग शेवटचा.',
+    away: 'सुट्टी: आधी पगारी रजा, मग खाडा',
+    now: 'पगारातला फरक',
+    later: 'ठरवलेले दिवस नक्की झाल्यावर',
+    replaces: 'बदलणाऱ्या नोंदी: {{total}}',
+    saved: 'बदललेल्या पाळ्या: {{total}}',
+  },
+  swap: {
+    worksOn: 'या सुट्टीच्या दिवशी काम',
+    restsOn: 'बदल्यात या दिवशी सुट्टी',
+    saved: 'सुट्टीचा दिवस बदलला, पगार कापला नाही',
+  },
+  catchUp: {
+    hint: 'वेगळा असलेला दिवस दाबा.',
+    rest: 'बाकी सगळे दिवस आले',
+    empty: 'मागच्या सगळ्या नोंदी झाल्या आहेत',
+  },
+};
