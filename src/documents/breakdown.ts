@@ -1,4 +1,4 @@
-// A statement's figures in words, shared by the Salary screen and the PDF.
+// A statement's figures in words.
 import { rupees, rupeesExact } from '../domain/money';
 import type { Figures } from '../domain/snapshot';
 import type { Statement } from '../domain/statement';

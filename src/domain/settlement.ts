@@ -54,8 +54,6 @@ function unusedLeaveOf({ days, finalised }: Statement): Marking[] {
 export const worksAfter = ({ helper: { endDate } }: Pick<Book, 'helper'>, month: Month) =>
   endDate === null || monthOf(endDate) > month;
 
-export type Settlement = ReturnType<typeof settlementOf>;
-
 /** What settling a month would do. The screen shows it, and the command carries it out. */
 export function settlementOf(
   { book, account }: { book: Book; account: Account },

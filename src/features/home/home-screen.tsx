@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -80,14 +79,7 @@ export function HomeScreen() {
         )
       }
       actions={
-        <>
-          <IconButton icon={FileText} label={t('home.reports')} onPress={() => open('/reports')} />
-          <IconButton
-            icon={Settings}
-            label={t('home.settings')}
-            onPress={() => open('/settings')}
-          />
-        </>
+        <IconButton icon={Settings} label={t('home.settings')} onPress={() => open('/settings')} />
       }
     >
       {statements?.length === 0 && <FirstRun />}

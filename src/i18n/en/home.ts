@@ -5,7 +5,6 @@ export const home = {
       message: 'A name and a salary are enough to start. Everything stays on this device.',
     },
     addHelper: 'Add helper',
-    reports: 'Reports',
     settings: 'Settings',
     archived: 'Archived ({{total}})',
     left: 'Left on {{date}}',
@@ -39,7 +38,6 @@ export const home = {
   },
   tabs: {
     calendar: 'Calendar',
-    table: 'Table',
     salary: 'Salary',
     payments: 'Payments',
     extras: 'Extras',

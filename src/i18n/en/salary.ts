@@ -31,7 +31,6 @@ export const salary = {
     finalise: 'Finalise',
     finalised: '{{month}} finalised',
     reopen: 'Reopen',
-    export: 'PDF or CSV',
   },
   calendar: {
     payable: 'Payable for {{month}}, as marked',

@@ -7,7 +7,6 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
       message: 'शुरू करने के लिए नाम और तनख़्वाह काफ़ी है। सब कुछ इसी फ़ोन में रहता है।',
     },
     addHelper: 'हेल्पर जोड़ें',
-    reports: 'रिपोर्ट',
     settings: 'सेटिंग',
     archived: 'पुराने हेल्पर ({{total}})',
     left: '{{date}} को काम छोड़ा',
@@ -41,7 +40,6 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
   },
   tabs: {
     calendar: 'कैलेंडर',
-    table: 'तालिका',
     salary: 'तनख़्वाह',
     payments: 'भुगतान',
     extras: 'ऊपर से',

@@ -33,7 +33,6 @@ export const salary: Pick<Catalogue, 'salary' | 'calendar'> = {
     finalise: 'पक्का करें',
     finalised: '{{month}} पक्का हुआ',
     reopen: 'फिर खोलें',
-    export: 'PDF या CSV',
   },
   calendar: {
     payable: 'हाज़िरी के हिसाब से {{month}} का',

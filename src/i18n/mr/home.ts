@@ -7,7 +7,6 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
       message: 'सुरू करायला नाव आणि पगार पुरेसे आहेत. सगळे याच फोनमध्ये राहते.',
     },
     addHelper: 'मदतनीस जोडा',
-    reports: 'अहवाल',
     settings: 'सेटिंग्ज',
     archived: 'जुने मदतनीस ({{total}})',
     left: '{{date}} रोजी काम सोडले',
@@ -41,7 +40,6 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
   },
   tabs: {
     calendar: 'कॅलेंडर',
-    table: 'तक्ता',
     salary: 'पगार',
     payments: 'दिलेले पैसे',
     extras: 'जादा',

@@ -33,7 +33,6 @@ export const salary: Pick<Catalogue, 'salary' | 'calendar'> = {
     finalise: 'पक्का करा',
     finalised: '{{month}} पक्का झाला',
     reopen: 'पुन्हा उघडा',
-    export: 'PDF किंवा CSV',
   },
   calendar: {
     payable: 'हजेरीनुसार {{month}} चे देणे',

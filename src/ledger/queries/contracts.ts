@@ -1,16 +1,10 @@
 import type { Contract } from '../../domain/contract';
 import { rowsTouched } from '../change';
 import type { Commit, Query } from '../command';
-import { loadContract, loadContracts } from '../load';
+import { loadContract } from '../load';
 
 const isAffected = ({ changes }: Commit) =>
   rowsTouched(changes, 'helpers', 'salaryTerms', 'schedules').length > 0;
-
-export const contractsQuery: Query<Contract[]> = {
-  key: ['contracts'],
-  fetch: (db) => loadContracts(db),
-  isAffected,
-};
 
 export const contractQuery = (helperId: string): Query<Contract> => ({
   key: ['contract', helperId],

@@ -1,4 +1,0 @@
-import type { Statement } from '@/domain/statement';
-import { ScreenScroll } from '@/ui/screen';
-
-export const TableTab = (_: { statement: Statement }) => <ScreenScroll>{null}</ScreenScroll>;
