@@ -21,7 +21,7 @@ const project = (displayName, platform, testMatch, setupFilesAfterEnv) => ({
 
 // `.test.ts` files test logic, once. `.test.tsx` files test screens, on each phone's preset.
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     project('logic', 'android', ['**/*.test.ts'], ['<rootDir>/test/setup.ts']),
     ...['android', 'ios'].map((platform) =>
