@@ -35,6 +35,7 @@ test('acceptance check 2: two unpaid shifts, then a payment that outlives a relo
   await type(page, 'Amount', 'Rs. 4,000/-');
   await button(page, 'Save').dblclick();
   await expect(amount(page, 'balance')).toHaveText('₹1,769.23');
+  await expect(page).toHaveURL(/\/salary/);
   await page.goto('/');
   await tap(page, /^Cook, June/);
   await page.reload();

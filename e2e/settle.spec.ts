@@ -21,6 +21,7 @@ test('settling last month takes the instalment, pays and locks it', async ({ pag
   await choose(page, '₹4,800');
   await tap(page, 'Record ₹4,800 and finalise June');
   await expect(page.getByText('Advance left ₹3,000')).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.goto(`/helpers/${id}/salary?month=2026-06`);
   await expect(amount(page, 'extras')).toHaveText('₹30.77');
   await expect(amount(page, 'balance')).toHaveText('₹0.00');
