@@ -1,4 +1,13 @@
+const { readdirSync } = require('node:fs');
+
+// A file in this folder stands in for the device package that it is named after.
+const deviceStandIns = readdirSync(`${__dirname}/test/stand-ins/packages`).map((file) => [
+  `^${file.replace(/\.tsx?$/, '')}$`,
+  `<rootDir>/test/stand-ins/packages/${file}`,
+]);
+
 const moduleNameMapper = {
+  ...Object.fromEntries(deviceStandIns),
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
   '^\\./ExpoSQLite(\\.js)?$': '<rootDir>/test/stand-ins/expo-sqlite-native.ts',

@@ -38,6 +38,7 @@ test('acceptance check 2: two unpaid shifts, then a payment that outlives a relo
   await expect(page).toHaveURL(/\/salary/);
   await page.goto('/');
   await tap(page, /^Cook, June/);
+  await expect(page).toHaveURL(/\/salary/);
   await page.reload();
   await expect(amount(page, 'balance')).toHaveText('₹1,769.23');
 });

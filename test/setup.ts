@@ -4,8 +4,4 @@ import { sqliteControl } from './stand-ins/expo-sqlite-native';
 // A fixed seed makes a failure repeat. Set SEED to explore others.
 fc.configureGlobal({ seed: Number(process.env.SEED ?? 20260610) });
 
-jest.mock('expo-crypto', () => ({
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
-}));
-
 afterEach(() => sqliteControl.wipe());

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
@@ -79,7 +80,20 @@ export function HomeScreen() {
         )
       }
       actions={
-        <IconButton icon={Settings} label={t('home.settings')} onPress={() => open('/settings')} />
+        <>
+          {!!statements?.length && (
+            <IconButton
+              icon={FileText}
+              label={t('reports.title')}
+              onPress={() => open('/reports')}
+            />
+          )}
+          <IconButton
+            icon={Settings}
+            label={t('home.settings')}
+            onPress={() => open('/settings')}
+          />
+        </>
       }
     >
       {statements?.length === 0 && <FirstRun />}

@@ -1,0 +1,5 @@
+export const copies = {
+  copies: {
+    title: 'Automatic copies',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export const importing = {
+  importing: {
+    title: 'Import attendance',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export const reminders = {
+  reminders: {
+    title: 'Reminders',
+  },
+} as const;

@@ -1,0 +1,5 @@
+export const reports = {
+  reports: {
+    title: 'Reports',
+  },
+} as const;

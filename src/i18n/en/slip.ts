@@ -1,0 +1,5 @@
+export const slip = {
+  slip: {
+    title: 'Slip',
+  },
+} as const;

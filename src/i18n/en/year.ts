@@ -1,0 +1,5 @@
+export const year = {
+  year: {
+    title: 'Year',
+  },
+} as const;

@@ -1,0 +1,7 @@
+import type { Catalogue } from '../catalogue';
+
+export const reports: Pick<Catalogue, 'reports'> = {
+  reports: {
+    title: 'रिपोर्ट',
+  },
+};

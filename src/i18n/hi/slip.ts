@@ -1,0 +1,7 @@
+import type { Catalogue } from '../catalogue';
+
+export const slip: Pick<Catalogue, 'slip'> = {
+  slip: {
+    title: 'पर्ची',
+  },
+};

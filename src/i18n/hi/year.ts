@@ -1,0 +1,7 @@
+import type { Catalogue } from '../catalogue';
+
+export const year: Pick<Catalogue, 'year'> = {
+  year: {
+    title: 'साल',
+  },
+};

@@ -1,0 +1,7 @@
+import type { Catalogue } from '../catalogue';
+
+export const reminders: Pick<Catalogue, 'reminders'> = {
+  reminders: {
+    title: 'आठवण',
+  },
+};
