@@ -1,5 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 
 const isCancellation = (error: unknown) =>
   error instanceof Error &&
@@ -16,19 +15,4 @@ export async function saveBackupFile(name: string, text: string): Promise<boolea
   await file.write(text);
   if ((await file.text()) !== text) throw new Error('The file differs from what was written');
   return true;
-}
-
-/** The text of a file that the user picks, or null if they cancel. */
-export async function pickBackupFile(
-  mostBytes: number,
-): Promise<{ text: string } | 'tooLarge' | null> {
-  // JSON often arrives as octet-stream, so no type is ruled out.
-  const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
-  if (!asset) return null;
-  const copy = new File(asset.uri);
-  try {
-    return (asset.size ?? copy.size) > mostBytes ? 'tooLarge' : { text: await copy.text() };
-  } finally {
-    if (copy.exists) copy.delete();
-  }
 }

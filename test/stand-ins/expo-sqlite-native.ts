@@ -1,21 +1,25 @@
 // expo-sqlite's native module, over Node's real SQLite. Everything above it is the library's own.
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
-const directory = mkdtempSync(join(tmpdir(), 'helper-ledger-'));
+const device = join(tmpdir(), `helper-ledger-${randomUUID()}`);
+const directory = join(device, 'documents', 'SQLite');
 const opened = new Set();
 
 export const sqliteControl = {
+  /** The folder that holds all of the phone's files. */
+  device,
   directory,
   /** Sees each statement before it runs, and may throw to make it fail. */
   beforeStatement: (_source, _params, _database) => {},
-  /** Closes and deletes every database, as uninstalling would. */
+  /** Closes and deletes every database and file, as uninstalling would. */
   wipe() {
     for (const database of opened) if (database.isOpen) database.close();
     opened.clear();
-    rmSync(directory, { recursive: true, force: true });
+    rmSync(device, { recursive: true, force: true });
     sqliteControl.beforeStatement = () => {};
   },
 };

@@ -11,7 +11,8 @@ import { localDayOf } from '@/domain/calendar';
 import { causeOf } from '@/i18n/problems';
 import { restore } from '@/ledger/commands/restore';
 import { backupQuery } from '@/ledger/queries/backup';
-import { pickBackupFile, saveBackupFile } from '@/platform/backup-file';
+import { saveBackupFile } from '@/platform/backup-file';
+import { pickTextFile } from '@/platform/pick-file';
 import { useWords } from '@/i18n/use-words';
 import { useOverlays } from '@/ui/overlays';
 import { useCommand } from '../shared/use-command';
@@ -52,7 +53,7 @@ export function useBackup() {
   }
 
   async function pick(): Promise<Stage> {
-    const file = await pickBackupFile(MOST_BYTES);
+    const file = await pickTextFile(MOST_BYTES);
     if (file === null) return { name: 'idle' };
     if (file === 'tooLarge') return { name: 'refused', problem: { code: file } };
     const read = readBackup(file.text);
