@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gift from 'lucide-react-native/icons/gift';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Lock from 'lucide-react-native/icons/lock';
+import Table from 'lucide-react-native/icons/table';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet } from 'react-native';
 import { useWords } from '@/i18n/use-words';
@@ -17,6 +18,7 @@ import { SPACE } from '@/ui/theme';
 import { CalendarTab } from '../attendance/calendar-tab';
 import { ExtrasTab } from '../payments/extras-tab';
 import { PaymentsTab } from '../payments/payments-tab';
+import { TableTab } from '../reports/table-tab';
 import { SalaryTab } from '../salary/salary-tab';
 import { HELPER_TABS, helperHref, open, useHelperParams } from '../shared/routes';
 import { useLedgerQuery } from '../shared/use-ledger';
@@ -24,6 +26,7 @@ import { NothingHere } from '../shell/failures';
 
 const TABS = {
   calendar: { icon: CalendarDays, Content: CalendarTab },
+  table: { icon: Table, Content: TableTab },
   salary: { icon: IndianRupee, Content: SalaryTab },
   payments: { icon: Wallet, Content: PaymentsTab },
   extras: { icon: Gift, Content: ExtrasTab },
@@ -63,7 +66,11 @@ export function HelperHomeScreen() {
       }
       tabBar={
         <TabBar
-          tabs={HELPER_TABS.map((key) => ({ key, label: t(`tabs.${key}`), icon: TABS[key].icon }))}
+          tabs={HELPER_TABS.map((key) => ({
+            key,
+            label: t(key === 'table' ? 'table.tab' : `tabs.${key}`),
+            icon: TABS[key].icon,
+          }))}
           current={tab}
           onChange={(to) => router.setParams({ tab: to })}
         />

@@ -14,7 +14,7 @@ import { ScreenScroll } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { useToday } from '@/ui/today';
-import { helperHref, open } from '../shared/routes';
+import { helperHref, hrefOf, open } from '../shared/routes';
 import { STATE_TINTS } from '../shared/status-mark';
 import { useCommand } from '../shared/use-command';
 
@@ -83,6 +83,16 @@ function Actions({ statement }: Props) {
             onPress={() => void run(reopenMonth, target)}
           />
         )}
+        <Button
+          kind="text"
+          label={t('reports.link')}
+          onPress={() => open(hrefOf('/reports', { helper: helper.id, month }))}
+        />
+        <Button
+          kind="text"
+          label={t('reports.shareSlip')}
+          onPress={() => open(helperHref(helper.id, 'slip', { month }))}
+        />
       </Row>
     </Column>
   );

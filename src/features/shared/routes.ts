@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { isMonth, monthOf } from '@/domain/calendar';
 import { useToday } from '@/ui/today';
 
-export const HELPER_TABS = ['calendar', 'salary', 'payments', 'extras'] as const;
+export const HELPER_TABS = ['calendar', 'table', 'salary', 'payments', 'extras'] as const;
 export type HelperTab = (typeof HELPER_TABS)[number];
 
 type HelperPage =
