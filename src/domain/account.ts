@@ -14,9 +14,16 @@ export type MonthTotals = {
   extras: Paise;
   salaryPaid: Paise;
   advanceAllocated: Paise;
+  /** When money was last handed over at this month's settling. */
+  settledOn: Day | null;
 };
 
-export type MonthBalance = { month: Month; finalised: boolean; payable: Paise; balance: Paise };
+export type MonthBalance = Pick<MonthTotals, 'settledOn'> & {
+  month: Month;
+  finalised: boolean;
+  payable: Paise;
+  balance: Paise;
+};
 
 /** Where a helper stands over all the months that count, oldest first. */
 export type Account = { helper: Helper; months: MonthBalance[]; advances: Advance[] };
@@ -57,7 +64,8 @@ export function monthBalances(
     const frozen = sums?.frozenPayable ?? null;
     const payable = frozen ?? openPayable(month, sums?.extras ?? 0);
     const balance = payable - (sums?.salaryPaid ?? 0) - (sums?.advanceAllocated ?? 0);
-    return { month, finalised: frozen !== null, payable, balance };
+    const settledOn = sums?.settledOn ?? null;
+    return { month, finalised: frozen !== null, settledOn, payable, balance };
   });
 }
 

@@ -1,7 +1,8 @@
-import { unsettledBefore, type Account } from './account';
+import { unsettledBefore, type Account, type MonthBalance } from './account';
 import { allocatedTo, totalLeft, type Advance } from './advances';
 import type { Book } from './book';
-import { addMonths, lastDayOf, monthOf, type Day, type Month } from './calendar';
+import { addMonths, daysOf, lastDayOf, monthOf, type Day, type Month } from './calendar';
+import { isEmployed } from './contract';
 import { coveredByLeave } from './leave';
 import { sumOf } from './lists';
 import { withMarkings, type Marking } from './marking';
@@ -20,8 +21,11 @@ export type SettlementChoices = {
   excessAs?: 'GIFT' | 'NEXT_MONTH';
 };
 
+/** A month settled and locked has had its say on the instalment: what is left of it is a shortfall. */
+const isSettled = ({ finalised, settledOn }: MonthBalance) => finalised && settledOn !== null;
+
 /** The least of each instalment, what is left and what is due, oldest advance first. */
-export function proposeInstalments(advances: Advance[], month: Month, due: Paise) {
+function proposeInstalments(advances: Advance[], month: Month, due: Paise) {
   // An advance taken after the month's end starts with its own month.
   const running = advances.filter((advance) => advance.date <= lastDayOf(month));
   return spread(due, running, (advance) =>
@@ -46,13 +50,26 @@ function recoveriesOf({ advances, month, balance }: Statement, chosen: Paise | u
     .filter(({ paise }) => paise > 0);
 }
 
-function unusedLeaveOf({ days, finalised }: Statement): Marking[] {
-  const unpaid = slotsOf(finalised ? [] : days).filter(({ state }) => state === 'ABSENT_UNPAID');
-  return coveredByLeave(days, unpaid).map((shift) => ({ ...shift, status: 'PAID_LEAVE' }));
+/** The unpaid shifts that her allowance could still cover, and the month with them covered. */
+export function unusedLeaveIn(book: Book, month: Month, today: Day) {
+  const asMarked = statementOf(book, month, today);
+  const days = asMarked.finalised ? [] : asMarked.days;
+  const unpaid = slotsOf(days).filter(({ state }) => state === 'ABSENT_UNPAID');
+  const markings = coveredByLeave(days, unpaid).map((shift): Marking => ({
+    ...shift,
+    status: 'PAID_LEAVE',
+  }));
+  const withLeave =
+    markings.length === 0 ? asMarked : statementOf(withMarkings(book, markings), month, today);
+  const worth = withLeave.figures.payable - asMarked.figures.payable;
+  return { markings, worth, asMarked, withLeave };
 }
 
-export const worksAfter = ({ helper: { endDate } }: Pick<Book, 'helper'>, month: Month) =>
-  endDate === null || monthOf(endDate) > month;
+/** Whether the next month has any pay for an excess to count toward. */
+export const worksAfter = ({ helper }: Pick<Book, 'helper'>, month: Month) =>
+  daysOf(addMonths(month, 1)).some((date) => isEmployed(helper, date));
+
+export type Settlement = ReturnType<typeof settlementOf>;
 
 /** What settling a month would do. The screen shows it, and the command carries it out. */
 export function settlementOf(
@@ -61,12 +78,13 @@ export function settlementOf(
   choices: SettlementChoices,
   today: Day,
 ) {
-  const asMarked = statementOf(book, month, today);
-  const unusedLeave = unusedLeaveOf(asMarked);
-  const withLeave = statementOf(withMarkings(book, unusedLeave), month, today);
-  const statement = choices.useLeave ? withLeave : asMarked;
+  const leave = unusedLeaveIn(book, month, today);
+  const statement = choices.useLeave ? leave.withLeave : leave.asMarked;
 
-  const recoveries = recoveriesOf(statement, choices.recover);
+  const settled = account.months.some((entry) => entry.month === month && isSettled(entry));
+  const mostRecoverable = Math.max(0, Math.min(totalLeft(statement.advances), statement.balance));
+  const chosen = choices.recover ?? (settled ? 0 : undefined);
+  const recoveries = recoveriesOf(statement, chosen && Math.min(chosen, mostRecoverable));
   const recovered = sumOf(recoveries, ({ paise }) => paise);
   const earlierDues = unsettledBefore(account, month).filter(({ balance }) => balance > 0);
   const dues = [
@@ -94,11 +112,11 @@ export function settlementOf(
 
   return {
     statement,
-    unusedLeave,
-    unusedLeaveWorth: withLeave.figures.payable - asMarked.figures.payable,
+    unusedLeave: leave.markings,
+    unusedLeaveWorth: leave.worth,
     recoveries,
     recovered,
-    mostRecoverable: Math.max(0, Math.min(totalLeft(statement.advances), statement.balance)),
+    mostRecoverable,
     advanceLeftAfter: statement.advanceLeft - recovered,
     earlierDues,
     due,
@@ -118,9 +136,11 @@ export function settlementOf(
  */
 export function nextToSettle(account: Account, today: Day) {
   const dues = unsettledBefore(account, monthOf(today)).filter(({ balance }) => balance > 0);
-  const next = dues.find(({ finalised }) => !finalised) ?? dues.at(-1);
+  const next = dues.find((entry) => !isSettled(entry)) ?? dues.at(-1);
   if (!next) return null;
-  const instalments = proposeInstalments(account.advances, next.month, next.balance);
+  const instalments = isSettled(next)
+    ? []
+    : proposeInstalments(account.advances, next.month, next.balance);
   const recovered = sumOf(instalments, ({ paise }) => paise);
   const included = dues.filter(({ month }) => month <= next.month);
   const rest = dues.filter(({ month }) => month > next.month);

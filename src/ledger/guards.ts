@@ -8,7 +8,7 @@ import type { Db } from '../storage/connection';
 import { isAmong } from '../storage/rows';
 import { payments, periods } from '../storage/schema';
 import { afterChanges, changesTo, rowsTouched, type Change } from './change';
-import { loadContracts } from './load';
+import { loadContracts, PARTS } from './load';
 
 async function finalisedMonths(db: Db, helperId: string, among?: string[]) {
   const rows = await db
@@ -67,7 +67,7 @@ export async function guardAdvances(db: Db, changes: Change[]) {
   if (ids.size === 0) return;
   const stored = await db.query.payments.findMany({
     where: isAmong(payments.id, [...ids]),
-    with: { allocations: true, repayments: true },
+    with: PARTS,
   });
   for (const id of ids) {
     const before = stored.find((payment) => payment.id === id);

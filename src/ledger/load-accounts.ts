@@ -11,25 +11,31 @@ import { loadContracts, loadOutstandingAdvances } from './load';
 
 async function loadMonthTotals(db: Db, helperId?: string) {
   const hers = helperId === undefined ? sql`true` : sql`helper_id = ${helperId}`;
-  const rows = await db.values<[string, Month, number | null, number, number, number]>(sql`
-    select helper_id, month, max(frozen), sum(extras), sum(paid), sum(allocated) from (
-      select helper_id, month, snapshot ->> 'payable' as frozen, 0 as extras, 0 as paid, 0 as allocated
+  const rows = await db.values<
+    [string, Month, number | null, number, number, number, Day | null]
+  >(sql`
+    select helper_id, month, max(frozen), sum(extras), sum(paid), sum(allocated), max(settled) from (
+      select helper_id, month, snapshot ->> 'payable' as frozen, 0 as extras, 0 as paid,
+          0 as allocated, null as settled
         from periods where ${hers}
-      union all select helper_id, substr(date, 1, 7), null, amount_paise, 0, 0
+      union all select helper_id, substr(date, 1, 7), null, amount_paise, 0, 0, null
         from extras where ${hers}
-      union all select helper_id, coalesce(period_month, substr(date, 1, 7)), null, 0, amount_paise, 0
+      union all select helper_id, coalesce(period_month, substr(date, 1, 7)), null, 0, amount_paise, 0, null
         from payments where type = 'SALARY' and ${hers}
-      union all select helper_id, allocations.period_month, null, 0, 0, allocations.amount_paise
+      union all select helper_id, allocations.period_month, null, 0, 0, allocations.amount_paise, null
         from allocations join payments on payments.id = payment_id where ${hers}
+      union all select helper_id, settled_with, null, 0, 0, 0, date
+        from payments where settled_with is not null and ${hers}
     ) group by helper_id, month`);
   const totals = rows.map(
-    ([owner, month, frozenPayable, extras, salaryPaid, advanceAllocated]) => ({
+    ([owner, month, frozenPayable, extras, salaryPaid, advanceAllocated, settledOn]) => ({
       owner,
       month,
       frozenPayable,
       extras,
       salaryPaid,
       advanceAllocated,
+      settledOn,
     }),
   );
   return groupedBy(totals, ({ owner }) => owner);

@@ -27,7 +27,8 @@ const isUsedWithin = ({ from, to }: MonthSpan) => sql`(
     where payment_id = ${payments.id} and substr(date, 1, 7) between ${from} and ${to}))`;
 
 const isAdvance = eq(payments.type, 'ADVANCE');
-const PARTS = { allocations: true, repayments: true } as const;
+/** Loads a payment together with its uses as an advance. */
+export const PARTS = { allocations: true, repayments: true } as const;
 
 export const loadRow = async <Name extends TableName>(db: Db, table: Name, id: string) =>
   found((await rowsById(db, table, [id]))[0]);

@@ -1,6 +1,7 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayNumberOf, type Day } from '@/domain/calendar';
+import { dayNumberOf, firstDayOf, type Day } from '@/domain/calendar';
 import { rupees } from '@/domain/money';
 import { dayIn, type Statement, type StatementDay } from '@/domain/statement';
 import { STATUSES } from '@/domain/vocabulary';
@@ -8,6 +9,7 @@ import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Card, Column, layout, Row } from '@/ui/layout';
 import { GRID_TEXT_SCALE, MonthGrid } from '@/ui/month-grid';
+import { LinkRow } from '@/ui/rows';
 import { ScreenScroll } from '@/ui/screen';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -91,6 +93,16 @@ export function CalendarTab({ statement }: { statement: Statement }) {
         />
       </Card>
       <Legend />
+      {!finalised && (
+        <Card style={styles.away}>
+          <LinkRow
+            icon={CalendarRange}
+            label={t('range.title')}
+            detail={t('range.examples')}
+            onPress={() => open(helperHref(helper.id, 'range', { near: firstDayOf(month) }))}
+          />
+        </Card>
+      )}
       <Card>
         <Row wrap>
           <Column style={layout.grow}>
@@ -115,6 +127,7 @@ export function CalendarTab({ statement }: { statement: Statement }) {
 
 const styles = StyleSheet.create({
   calendar: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+  away: { paddingVertical: SPACE.xs },
   day: { paddingHorizontal: 2 },
   today: { fontWeight: '700', textDecorationLine: 'underline' },
   greyed: { opacity: 0.4 },

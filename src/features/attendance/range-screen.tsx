@@ -1,18 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { addDays, isDay, monthOf, type Day } from '@/domain/calendar';
+import { isEmployed } from '@/domain/contract';
 import { rupees } from '@/domain/money';
 import { previewRange, type Range, type RangeStatus } from '@/domain/range';
 import { LIMITS } from '@/domain/vocabulary';
+import { refusalText } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { markRange } from '@/ledger/commands/mark-range';
+import { contractQuery } from '@/ledger/queries/contracts';
 import { booksQuery } from '@/ledger/queries/statements';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choices';
 import { DatePicker } from '@/ui/date-picker';
+import { ErrorText } from '@/ui/field';
 import { FigureRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { useToday } from '@/ui/today';
+import { useCommand } from '../shared/use-command';
 import { useFinish } from '../shared/use-finish';
 import { useLedgerQuery } from '../shared/use-ledger';
 
@@ -24,34 +29,59 @@ const OTHER_STATUSES = [
   'NOT_MARKED',
 ] as const;
 
-function SaveRange({ helperId, range }: { helperId: string; range: Range }) {
-  const { t } = useWords();
+type SaveProps = { helperId: string; range: Range; onSave: () => void };
+
+/** What the range would do to her pay, or why it can't be saved, above the button that saves it. */
+function SaveRange({ helperId, range, onSave }: SaveProps) {
+  const words = useWords();
+  const { t } = words;
   const today = useToday();
-  const finish = useFinish();
-  const [book] =
-    useLedgerQuery(booksQuery({ from: monthOf(range.from), to: monthOf(range.to) }, helperId)) ??
-    [];
-  const preview = book && previewRange(book, range, today);
-  const save = () =>
-    void finish(
-      markRange,
-      { helperId, ...range },
-      { done: (total) => t('range.saved', { total }) },
+  const span = { from: monthOf(range.from), to: monthOf(range.to) };
+  const [book] = useLedgerQuery(booksQuery(span, helperId)) ?? [];
+  const save = (disabled: boolean) => (
+    <Button label={t('common.save')} disabled={disabled} onPress={onSave} />
+  );
+  if (!book) return save(true);
+
+  const preview = previewRange(book, range, today);
+  const { markings, lockedMonth, planned, replaced } = preview;
+  if (lockedMonth || markings.length === 0) {
+    return (
+      <>
+        <ErrorText>
+          {refusalText(
+            words,
+            lockedMonth
+              ? { code: 'monthFinalised', month: lockedMonth }
+              : { code: 'nothingToMark' },
+          )}
+        </ErrorText>
+        {save(true)}
+      </>
     );
+  }
+  const paid = markings.filter(({ status }) => status === 'PAID_LEAVE').length;
+  const notes = [
+    ...(range.status === 'AWAY' && paid > 0
+      ? [t('range.split', { paid, unpaid: markings.length - paid })]
+      : []),
+    ...(replaced > 0 ? [t('range.replaces', { total: replaced })] : []),
+  ];
+  const allPlanned = planned === markings.length;
   return (
     <>
-      {preview && (
+      {!allPlanned && (
+        <FigureRow strong label={t('range.now')} value={rupees(preview.effectNow)} notes={notes} />
+      )}
+      {planned > 0 && (
         <FigureRow
-          strong
-          label={t('range.now')}
-          value={rupees(preview.effectNow)}
-          notes={preview.replaced > 0 ? [t('range.replaces', { total: preview.replaced })] : []}
+          strong={allPlanned}
+          label={t('range.later')}
+          value={rupees(preview.effectOnceConfirmed)}
+          notes={allPlanned ? notes : []}
         />
       )}
-      {preview && preview.planned > 0 && (
-        <FigureRow label={t('range.later')} value={rupees(preview.effectOnceConfirmed)} />
-      )}
-      <Button label={t('common.save')} onPress={save} />
+      {save(false)}
     </>
   );
 }
@@ -59,6 +89,9 @@ function SaveRange({ helperId, range }: { helperId: string; range: Range }) {
 export function RangeScreen() {
   const { t } = useWords();
   const params = useLocalSearchParams<{ id: string; from?: string; near?: string }>();
+  const run = useCommand();
+  const finish = useFinish();
+  const helper = useLedgerQuery(contractQuery(params.id))?.helper;
   const [start, near] = [params.from, params.near].map((text) =>
     text !== undefined && isDay(text) ? text : undefined,
   );
@@ -70,18 +103,36 @@ export function RangeScreen() {
     if (!endsRange) setFrom(date);
     setTo(endsRange ? date : null);
   };
+  if (!helper) return null;
+
+  const range = from === null ? null : { from, to: to ?? from, status };
+  const save = (chosen: Range) =>
+    run(
+      markRange,
+      { helperId: helper.id, ...chosen },
+      { done: (total) => t('range.saved', { total }) },
+    );
   return (
     <Screen
       leave="close"
       title={t('range.title')}
-      subtitle={t('range.pick')}
-      footer={from && <SaveRange helperId={params.id} range={{ from, to: to ?? from, status }} />}
+      subtitle={`${helper.name} · ${t('range.pick')}`}
+      footer={
+        range && (
+          <SaveRange
+            helperId={helper.id}
+            range={range}
+            onSave={() => void finish(() => save(range))}
+          />
+        )
+      }
     >
       <DatePicker
         value={from}
         until={to}
         startAt={near}
         max={from && !to ? addDays(from, LIMITS.rangeDays - 1) : undefined}
+        allows={(date) => isEmployed(helper, date)}
         onPick={pick}
       />
       <Choice<RangeStatus>

@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Day } from '@/domain/calendar';
 import { worthOfShifts } from '@/domain/pay';
 import { dayIn, type Statement } from '@/domain/statement';
@@ -14,6 +14,7 @@ import { LinkRow } from '@/ui/rows';
 import { Sheet } from '@/ui/sheet';
 import { useToday } from '@/ui/today';
 import { helperHref, open } from '../shared/routes';
+import { ExtraOffer } from './extra-offer';
 import { ShiftRow } from './shift-row';
 import { StatusGrid } from './status-grid';
 import { useMarking } from './use-marking';
@@ -27,6 +28,7 @@ export function ShiftEditor({ statement, date, onClose }: Props) {
   const today = useToday();
   const { helper, month, finalised } = statement;
   const mark = useMarking(helper);
+  const [offering, setOffering] = useState(false);
   const day = dayIn(statement, date);
   if (!day) return null;
 
@@ -34,9 +36,17 @@ export function ShiftEditor({ statement, date, onClose }: Props) {
     onClose();
     open(helperHref(helper.id, page, params));
   };
+  const hasExtra = statement.extras.some(
+    (extra) => extra.date === date && extra.kind === 'EXTRA_WORK',
+  );
   const pick = (shifts: readonly Shift[], status: Status) => {
-    onClose();
-    void mark(shifts.map((shift) => ({ date, shift, status })));
+    // A planned visit is one half of a swap, and is paid by the day off that it replaces.
+    const isNewVisit = (shift: Shift) => day[shift].state === 'DAY_OFF' && !day[shift].planned;
+    const offers = status === 'PRESENT' && !hasExtra && shifts.some(isNewVisit);
+    if (!offers) onClose();
+    void mark(shifts.map((shift) => ({ date, shift, status }))).then((done) =>
+      setOffering(offers && done !== null),
+    );
   };
   const sheet = (content: ReactNode) => (
     <Sheet title={helper.name} subtitle={words.dayWithWeekday(date)} onClose={onClose}>
@@ -113,19 +123,16 @@ export function ShiftEditor({ statement, date, onClose }: Props) {
   const extraVisits = SHIFTS.filter(
     (shift) => !day[shift].scheduled && day[shift].state === 'PRESENT',
   );
-  const extra = {
-    month,
-    date,
-    kind: 'EXTRA_WORK',
-    paise: String(worthOfShifts(day, extraVisits.length)),
-  };
+  const worth = worthOfShifts(day, extraVisits.length);
+  const payExtra = goTo('extra', { month, date, kind: 'EXTRA_WORK', paise: String(worth) });
+  if (offering) return sheet(<ExtraOffer worth={worth} onAccept={payExtra} onDecline={onClose} />);
   return sheet(
     <>
       <StatusGrid statement={statement} day={day} onPick={pick} />
       <Divider />
       <Column>
-        {extraVisits.length > 0 && (
-          <LinkRow icon={Gift} label={t('marking.payVisit')} onPress={goTo('extra', extra)} />
+        {extraVisits.length > 0 && !hasExtra && (
+          <LinkRow icon={Gift} label={t('marking.payVisit')} onPress={payExtra} />
         )}
         {awayRow}
         {date === today && advanceRow}

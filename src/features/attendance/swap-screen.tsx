@@ -8,11 +8,14 @@ import { contractQuery } from '@/ledger/queries/contracts';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-picker';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { useCommand } from '../shared/use-command';
 import { useFinish } from '../shared/use-finish';
 import { useLedgerQuery } from '../shared/use-ledger';
 
 function SwapForm({ contract, date }: { contract: Contract; date: Day | null }) {
   const { t } = useWords();
+  const run = useCommand();
   const finish = useFinish();
   const { helper } = contract;
   const isWorking = (day: Day) => contractDay(contract, day).shifts.length > 0;
@@ -20,8 +23,9 @@ function SwapForm({ contract, date }: { contract: Contract; date: Day | null }) 
   const [worksOn, setWorksOn] = useState(date && isOff(date) ? date : null);
   const [restsOn, setRestsOn] = useState(date && isWorking(date) ? date : null);
   const save = () => {
-    if (worksOn && restsOn)
-      void finish(swapDayOff, { helperId: helper.id, worksOn, restsOn }, { done: t('swap.saved') });
+    if (!worksOn || !restsOn) return;
+    const swap = { helperId: helper.id, worksOn, restsOn };
+    void finish(() => run(swapDayOff, swap, { done: t('swap.saved') }));
   };
   return (
     <Screen
@@ -37,6 +41,7 @@ function SwapForm({ contract, date }: { contract: Contract; date: Day | null }) 
         allows={isWorking}
         onChange={setRestsOn}
       />
+      <Text tone="muted">{t('swap.hint')}</Text>
     </Screen>
   );
 }

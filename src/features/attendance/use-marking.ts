@@ -1,5 +1,6 @@
 import type { Marking } from '@/domain/marking';
 import type { Helper } from '@/domain/records';
+import type { ShiftRef } from '@/domain/statement';
 import { useWords } from '@/i18n/use-words';
 import type { Words } from '@/i18n/words';
 import { markShifts } from '@/ledger/commands/mark-shifts';
@@ -16,6 +17,26 @@ function markedText(words: Words, name: string, [first, ...rest]: Marking[], tod
   return first.status === 'NOT_MARKED'
     ? t('marking.cleared', { name, when })
     : t('marking.marked', { name, when, status: t(`status.${first.status}`).toLowerCase() });
+}
+
+/** Marks any helpers' shifts Present in bulk, which never overwrites a mark. */
+export function useAllCame() {
+  const { t } = useWords();
+  const run = useCommand();
+  return (shifts: (ShiftRef & { helperId: string })[]) => {
+    tick();
+    const markings = shifts.map(({ helperId, date, shift }) => ({
+      helperId,
+      date,
+      shift,
+      status: 'PRESENT' as const,
+    }));
+    return run(
+      markShifts,
+      { markings, onlyUnmarked: true },
+      { done: (count) => t('home.markedPresent', { count }) },
+    );
+  };
 }
 
 /** Gives one or both shifts of a day one status, with a tick and an Undo. */

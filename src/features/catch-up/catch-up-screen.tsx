@@ -4,17 +4,20 @@ import { FlatList, StyleSheet } from 'react-native';
 import { monthOf, type Day } from '@/domain/calendar';
 import { groupedBy, sortedBy } from '@/domain/lists';
 import { useWords } from '@/i18n/use-words';
-import { markShifts } from '@/ledger/commands/mark-shifts';
-import { backlogQuery } from '@/ledger/queries/backlog';
+import { backlogQuery, type PastShift } from '@/ledger/queries/backlog';
 import { statementQuery } from '@/ledger/queries/statements';
 import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
 import { EmptyState } from '@/ui/notices';
 import { LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { SPACE } from '@/ui/theme';
 import { ShiftEditor } from '../attendance/shift-editor';
+import { useAllCame } from '../attendance/use-marking';
+import { stateText } from '../shared/status-mark';
 import { useFinish } from '../shared/use-finish';
 import { useLedgerQuery } from '../shared/use-ledger';
+import { PlansToConfirm } from './plans-to-confirm';
 
 type HelperDay = { helperId: string; date: Day };
 
@@ -24,43 +27,52 @@ function Exception({ helperId, date, onClose }: HelperDay & { onClose: () => voi
 }
 
 export function CatchUpScreen() {
-  const { t, dayWithWeekday } = useWords();
+  const words = useWords();
+  const { t, dayWithWeekday } = words;
+  const allCame = useAllCame();
   const finish = useFinish();
   const backlogs = useLedgerQuery(backlogQuery);
   const [editing, setEditing] = useState<HelperDay | null>(null);
-  const days = (backlogs ?? []).flatMap(({ helper, shifts }) => {
-    const unplanned = shifts.filter(({ planned }) => !planned);
-    return [...groupedBy(unplanned, ({ date }) => date)].map(([date, own]) => ({
+  const days = (backlogs ?? []).flatMap(({ helper, shifts }) =>
+    [...groupedBy(shifts, ({ date }) => date)].map(([date, own]) => ({
       helper,
       date,
-      shifts: own.map(({ shift }) => shift),
-    }));
-  });
-  const markings = days.flatMap(({ helper, date, shifts }) =>
-    shifts.map((shift) => ({ helperId: helper.id, date, shift, status: 'PRESENT' as const })),
+      shifts: own,
+    })),
   );
-  const markRest = () =>
-    void finish(
-      markShifts,
-      { markings, onlyUnmarked: true },
-      { done: (count) => t('home.markedPresent', { count }) },
-    );
+  const rest = days.flatMap(({ helper, shifts }) =>
+    shifts.flatMap((shift) => (shift.planned ? [] : { ...shift, helperId: helper.id })),
+  );
+  const shiftText = ({ shift, planned }: PastShift) =>
+    t(`shift.${shift}`) +
+    (planned ? ` (${stateText(words, { state: 'NOT_MARKED', planned })})` : '');
   return (
     <Screen
       title={t('home.catchUp')}
       subtitle={t('catchUp.hint')}
       scrolls={false}
-      footer={days.length > 0 && <Button label={t('catchUp.rest')} onPress={markRest} />}
+      footer={
+        rest.length > 0 && (
+          <Button label={t('catchUp.rest')} onPress={() => void finish(() => allCame(rest))} />
+        )
+      }
     >
       <FlatList
         data={sortedBy(days, ({ date }) => date).reverse()}
         contentContainerStyle={styles.list}
         keyExtractor={({ helper, date }) => helper.id + date}
+        ListHeaderComponent={
+          <Column gap="sm">
+            {backlogs?.map((backlog) => (
+              <PlansToConfirm key={backlog.helper.id} {...backlog} />
+            ))}
+          </Column>
+        }
         ListEmptyComponent={backlogs && <EmptyState icon={CheckCheck} title={t('catchUp.empty')} />}
         renderItem={({ item: { helper, date, shifts } }) => (
           <LinkRow
             label={`${dayWithWeekday(date)} · ${helper.name}`}
-            detail={shifts.map((shift) => t(`shift.${shift}`)).join(', ')}
+            detail={shifts.map(shiftText).join(', ')}
             onPress={() => setEditing({ helperId: helper.id, date })}
           />
         )}

@@ -7,14 +7,40 @@ import { Banner } from '@/ui/notices';
 import { useToday } from '@/ui/today';
 import { helperHref, open } from '../shared/routes';
 
-/** What is left over from before this month, with the one step that clears it. */
-export function DuesBanner({ account }: { account: Account }) {
+function useMonthText() {
   const words = useWords();
-  const { t } = words;
+  const today = useToday();
+  return (month: Month) =>
+    yearOf(month) === yearOf(today) ? words.monthName(month) : words.month(month);
+}
+
+/** For the rest of the day on which she was paid, her slip is a tap away. */
+function PaidToday({ account: { helper, months } }: { account: Account }) {
+  const { t } = useWords();
+  const today = useToday();
+  const monthText = useMonthText();
+  const month = months.filter(({ settledOn }) => settledOn === today).at(-1)?.month;
+  if (!month) return null;
+  const { id, name } = helper;
+  return (
+    <Banner
+      tint="green"
+      title={t('home.paidToday', { month: monthText(month), name })}
+      action={{
+        label: t('home.slip'),
+        spokenLabel: t('home.slipFor', { name }),
+        onPress: () => open(helperHref(id, 'slip', { month })),
+      }}
+    />
+  );
+}
+
+/** What is left over from before this month, with the one step that clears it. */
+function Dues({ account }: { account: Account }) {
+  const { t } = useWords();
   const today = useToday();
   const { id, name, endDate } = account.helper;
-  const monthText = (month: Month) =>
-    yearOf(month) === yearOf(today) ? words.monthName(month) : words.month(month);
+  const monthText = useMonthText();
   const settle = (href: string) => ({
     label: t('home.settle'),
     spokenLabel: t('home.settleWith', { name }),
@@ -25,9 +51,10 @@ export function DuesBanner({ account }: { account: Account }) {
     if (isSquare(account)) return null;
     const net = netOf(account);
     const amount = rupees(Math.abs(net));
+    const wording = net === 0 ? 'evenWith' : net < 0 ? 'owesYou' : 'finalDue';
     return (
       <Banner
-        title={t(net < 0 ? 'home.owesYou' : 'home.finalDue', { name, amount })}
+        title={t(`home.${wording}`, { name, amount })}
         detail={t('home.finalDetail')}
         action={settle(helperHref(id, 'final'))}
       />
@@ -60,10 +87,17 @@ export function DuesBanner({ account }: { account: Account }) {
           })}
           action={{
             label: t('home.review'),
-            onPress: () => open(helperHref(id, 'salary', { month: overpaid.month })),
+            onPress: () => open(helperHref(id, 'payments', { month: overpaid.month })),
           }}
         />
       )}
     </>
   );
 }
+
+export const DuesBanner = ({ account }: { account: Account }) => (
+  <>
+    <Dues account={account} />
+    <PaidToday account={account} />
+  </>
+);

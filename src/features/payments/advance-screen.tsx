@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { monthOf } from '@/domain/calendar';
 import { rupees } from '@/domain/money';
 import { useWords } from '@/i18n/use-words';
@@ -8,13 +8,14 @@ import { advanceQuery } from '@/ledger/queries/advance';
 import { statementQuery } from '@/ledger/queries/statements';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
+import { goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { helperHref, open, useHelperParams } from '../shared/routes';
 import { useLedgerQuery } from '../shared/use-ledger';
 import { AdvanceHistory } from './advance-history';
 import { AllocateSheet, RepaySheet } from './advance-sheets';
 import { GoneScreen } from './gone-screen';
+import { useLastFound } from './use-last-found';
 
 export function AdvanceScreen() {
   const words = useWords();
@@ -22,9 +23,15 @@ export function AdvanceScreen() {
   const { helperId, month } = useHelperParams();
   const { payment = '' } = useLocalSearchParams<{ payment?: string }>();
   const statement = useLedgerQuery(statementQuery(helperId, month));
-  const advance = useLedgerQuery(advanceQuery(payment));
+  const stored = useLedgerQuery(advanceQuery(payment));
+  const advance = useLastFound(stored ?? undefined);
   const [sheet, setSheet] = useState<'allocate' | 'repay' | null>(null);
-  if (!statement || advance === undefined) return null;
+  // Its edit form has just deleted it or made it a salary payment, so there is nothing to come back to.
+  const leaves = useIsFocused() && stored === null && advance !== undefined;
+  useEffect(() => {
+    if (leaves) goBack();
+  }, [leaves]);
+  if (!statement || stored === undefined) return null;
   if (advance?.helperId !== helperId) return <GoneScreen title={t('paymentType.ADVANCE')} />;
 
   const { left, date, method, note, instalmentPaise } = advance;

@@ -1,11 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  useFormState,
+  useWatch,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { Advance } from '@/domain/advances';
 import type { Month } from '@/domain/calendar';
 import { allocationEntry, repaymentEntry } from '@/domain/entries';
 import { typedAmount } from '@/domain/fields';
-import { amountText, rupees } from '@/domain/money';
+import { amountText, parseAmount, rupees } from '@/domain/money';
+import { Refusal } from '@/domain/refusal';
 import { REPAYMENT_KINDS } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
 import { allocateAdvance, repayAdvance } from '@/ledger/commands/advances';
@@ -33,6 +40,17 @@ type SheetProps<Typed extends FieldValues, Parsed> = Props & {
   onSave: (values: Parsed) => Promise<unknown>;
   children: ReactNode;
 };
+
+/** Says at the field, while it is typed, that an amount is more than the advance has left. */
+function useOverLeft(typed: string, left: number) {
+  const { t } = useWords();
+  const read = parseAmount(typed);
+  const isOver = 'paise' in read && read.paise > left;
+  return {
+    error: isOver ? t('refusals.overAllocated', { left: rupees(left) }) : undefined,
+    onFailure: (error: unknown) => isOver && error instanceof Refusal,
+  };
+}
 
 function AdvanceSheet<Typed extends FieldValues, Parsed>(props: SheetProps<Typed, Parsed>) {
   const { advance, title, form, onSave, onClose, children } = props;
@@ -65,7 +83,9 @@ export function AllocateSheet({ month, ...props }: Props & { month: Month }) {
     resolver: zodResolver(allocationSchema),
     defaultValues: { month, amountPaise: amountText(Math.min(left, instalmentPaise ?? left)) },
   });
-  const monthField = useField(form.control, 'month');
+  const { control } = form;
+  const monthField = useField(control, 'month');
+  const { error, onFailure } = useOverLeft(useWatch({ control, name: 'amountPaise' }), left);
   return (
     <AdvanceSheet
       {...props}
@@ -75,11 +95,11 @@ export function AllocateSheet({ month, ...props }: Props & { month: Month }) {
         run(
           allocateAdvance,
           { ...values, paymentId },
-          { done: t('payments.saved', { amount: rupees(values.amountPaise) }) },
+          { done: t('payments.saved', { amount: rupees(values.amountPaise) }), onFailure },
         )
       }
     >
-      <FormAmount control={form.control} name="amountPaise" label={t('payments.amount')} />
+      <FormAmount control={control} name="amountPaise" label={t('payments.amount')} error={error} />
       <MonthField {...monthField} label={t('payments.month')} />
     </AdvanceSheet>
   );
@@ -95,6 +115,7 @@ export function RepaySheet(props: Props) {
     defaultValues: { date: today, kind: 'REPAID' as const, amountPaise: amountText(left) },
   });
   const { control } = form;
+  const { error, onFailure } = useOverLeft(useWatch({ control, name: 'amountPaise' }), left);
   return (
     <AdvanceSheet
       {...props}
@@ -104,11 +125,11 @@ export function RepaySheet(props: Props) {
         run(
           repayAdvance,
           { ...values, paymentId },
-          { done: t('payments.saved', { amount: rupees(values.amountPaise) }) },
+          { done: t('payments.saved', { amount: rupees(values.amountPaise) }), onFailure },
         )
       }
     >
-      <FormAmount control={control} name="amountPaise" label={t('payments.amount')} />
+      <FormAmount control={control} name="amountPaise" label={t('payments.amount')} error={error} />
       <FormChoice
         control={control}
         name="kind"

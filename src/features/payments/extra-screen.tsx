@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { earlier, lastDayOf } from '@/domain/calendar';
+import { earlier } from '@/domain/calendar';
 import { extraEntry } from '@/domain/entries';
 import { day, entryPaise, typedAmount } from '@/domain/fields';
+import { closingDayOf } from '@/domain/locks';
 import { amountText, rupees } from '@/domain/money';
 import type { Helper } from '@/domain/records';
 import { EXTRA_KINDS, METHODS, type Method } from '@/domain/vocabulary';
@@ -65,7 +66,7 @@ function ExtraForm({ helper, saved, initial, lastMethod }: Props) {
           }))
       }
     >
-      <FormAmount control={control} name="amountPaise" label={t('payments.amount')} />
+      <FormAmount control={control} name="amountPaise" label={t('payments.amount')} large />
       <FormChoice
         control={control}
         name="kind"
@@ -106,7 +107,7 @@ export function ExtraScreen() {
   const { helper } = statement;
   const suggested = prefill.parse(params);
   const payment = extra && statement.payments.find(({ extraId }) => extraId === extra.id);
-  const latestDay = earlier(earlier(today, lastDayOf(month)), helper.endDate ?? today);
+  const latestDay = earlier(today, closingDayOf(helper, month));
   const initial = {
     date: extra?.date ?? suggested.date ?? latestDay,
     kind: extra?.kind ?? suggested.kind,

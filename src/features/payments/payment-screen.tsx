@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { amountText, rupees } from '@/domain/money';
 import type { Payment } from '@/domain/records';
@@ -9,7 +10,6 @@ import { useWords } from '@/i18n/use-words';
 import { deletePayment, savePayment } from '@/ledger/commands/payments';
 import { lastMethodQuery } from '@/ledger/queries/accounts';
 import { statementQuery } from '@/ledger/queries/statements';
-import { Choice } from '@/ui/choices';
 import { MonthField } from '@/ui/month-picker';
 import { useToday } from '@/ui/today';
 import { FormAmount, FormChoice, FormDate, FormText, useField } from '../shared/form-fields';
@@ -23,18 +23,21 @@ import { useLastFound } from './use-last-found';
 
 type Props = { statement: Statement; payment?: Payment; type: Payment['type']; method: Method };
 
+const suggestionFor = (type: Payment['type'], { balance }: Statement) =>
+  type === 'SALARY' && balance > 0 ? amountText(balance) : '';
+
 function PaymentForm({ statement, payment, ...initial }: Props) {
   const words = useWords();
   const { t } = words;
   const run = useCommand();
   const today = useToday();
-  const { helper, balance } = statement;
-  const suggested = (type: Payment['type']) =>
-    type === 'SALARY' && balance > 0 ? amountText(balance) : '';
+  const { helper } = statement;
   const form = useForm({
     resolver: zodResolver(paymentFormSchema),
     defaultValues: {
-      amountPaise: payment ? amountText(payment.amountPaise) : suggested(initial.type),
+      amountPaise: payment
+        ? amountText(payment.amountPaise)
+        : suggestionFor(initial.type, statement),
       type: payment?.type ?? initial.type,
       method: payment?.method ?? initial.method,
       date: payment?.date ?? today,
@@ -45,21 +48,25 @@ function PaymentForm({ statement, payment, ...initial }: Props) {
     },
   });
   const { control } = form;
-  const type = useField(control, 'type');
+  const type = useWatch({ control, name: 'type' });
   const month = useField(control, 'month');
   const recovery = useWatch({ control, name: 'recovery' });
-  const isAdvance = type.value === 'ADVANCE';
+  const isAdvance = type === 'ADVANCE';
 
-  function changeType(next: Payment['type']) {
-    if (!payment && form.getValues('amountPaise') === suggested(type.value))
-      form.setValue('amountPaise', suggested(next));
-    type.onChange(next);
-  }
+  // The suggested amount follows the type and the month, until the user types over it.
+  const chosen = useLedgerQuery(statementQuery(helper.id, month.value));
+  const suggested = useRef(suggestionFor(initial.type, statement));
+  const suggest = useEffectEvent(() => {
+    if (payment || !chosen || form.getValues('amountPaise') !== suggested.current) return;
+    suggested.current = suggestionFor(type, chosen);
+    form.setValue('amountPaise', suggested.current);
+  });
+  useEffect(() => suggest(), [type, chosen?.month]);
 
   return (
     <FormScreen
       form={form}
-      title={t(payment ? 'payments.edit' : 'payments.add')}
+      title={t(payment ? 'payments.edit' : isAdvance ? 'marking.giveAdvance' : 'payments.add')}
       subtitle={`${helper.name} · ${words.month(month.value)}`}
       onSave={(values) =>
         run(
@@ -76,10 +83,16 @@ function PaymentForm({ statement, payment, ...initial }: Props) {
           }))
       }
     >
-      <FormAmount control={control} name="amountPaise" label={t('payments.amount')} />
-      <Choice
-        value={type.value}
-        onChange={changeType}
+      <FormAmount
+        control={control}
+        name="amountPaise"
+        label={t('payments.amount')}
+        large
+        autoFocus={!payment && initial.type === 'ADVANCE'}
+      />
+      <FormChoice
+        control={control}
+        name="type"
         label={t('payments.type')}
         options={PAYMENT_TYPES.map((value) => ({ value, label: t(`paymentType.${value}`) }))}
       />

@@ -40,7 +40,7 @@ export function FormText<Typed extends FieldValues, Parsed>({
       ref={ref}
       value={value}
       onChangeText={onChange as (text: string) => void}
-      error={error}
+      error={error ?? props.error}
     />
   );
 }

@@ -1,12 +1,10 @@
-import { usePreventRemove } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
-import { useOverlays } from '@/ui/overlays';
-import { goBack, Screen, type ScreenProps } from '@/ui/screen';
-import { useConfirmDiscard } from './use-confirm-discard';
+import { Screen, type ScreenProps } from '@/ui/screen';
+import { useFinish } from './use-finish';
 
 type Props<Typed extends FieldValues, Parsed> = Pick<
   ScreenProps,
@@ -27,31 +25,9 @@ type Props<Typed extends FieldValues, Parsed> = Pick<
 export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed, Parsed>) {
   const { form, onSave, onDelete, saveLabel, summary, children, ...screen } = props;
   const { t } = useWords();
-  const confirmDiscard = useConfirmDiscard();
   const { isDirty } = useFormState({ control: form.control });
-  const { toast } = useOverlays();
-  // An earlier Undo, sitting just above Save, would be taken for part of this form.
-  useEffect(() => toast(null), [toast]);
-  const busy = useRef(false);
-  const [leaving, setLeaving] = useState(false);
-  const allowLeaving = usePreventRemove(isDirty && !leaving, async ({ repeat }) => {
-    if (!(await confirmDiscard())) return;
-    setLeaving(true);
-    repeat();
-  });
-
-  async function closeAfter(action: () => Promise<unknown>) {
-    if (busy.current) return;
-    busy.current = true;
-    if (await action()) {
-      setLeaving(true);
-      allowLeaving();
-      goBack();
-    } else {
-      busy.current = false;
-    }
-  }
-  const save = () => void form.handleSubmit((values) => closeAfter(() => onSave(values)))();
+  const finish = useFinish({ unsaved: isDirty });
+  const save = () => void form.handleSubmit((values) => finish(() => onSave(values)))();
 
   return (
     <Screen
@@ -70,7 +46,7 @@ export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed
           kind="danger"
           icon={Trash}
           label={t('common.delete')}
-          onPress={() => void closeAfter(onDelete)}
+          onPress={() => void finish(onDelete)}
         />
       )}
     </Screen>

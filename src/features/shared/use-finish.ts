@@ -1,19 +1,36 @@
-import { useRef } from 'react';
-import type { Command } from '@/ledger/command';
+import { usePreventRemove } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useOverlays } from '@/ui/overlays';
 import { goBack } from '@/ui/screen';
-import { useCommand, type Feedback } from './use-command';
+import { useConfirmDiscard } from './use-confirm-discard';
 
-/** Runs a screen's last command and closes the screen, once, however often it is called. */
-export function useFinish() {
-  const run = useCommand();
-  const finished = useRef(false);
-  return async <Input, Result>(
-    command: Command<Input, Result>,
-    input: Input,
-    feedback: Feedback<Result>,
-  ) => {
-    if (finished.current || !(await run(command, input, feedback))) return;
-    finished.current = true;
-    goBack();
+/**
+ * For a screen that does one task and closes. `finish` runs the task, which resolves to something
+ * truthy once done, as `useCommand` does; it then closes the screen, once however often it is
+ * called. Leaving any other way asks first if something is `unsaved`.
+ */
+export function useFinish({ unsaved = false } = {}) {
+  const confirmDiscard = useConfirmDiscard();
+  const { toast } = useOverlays();
+  // An earlier Undo, sitting just above the main button, would be taken for part of this task.
+  useEffect(() => toast(null), [toast]);
+  const busy = useRef(false);
+  const [leaving, setLeaving] = useState(false);
+  const allowLeaving = usePreventRemove(unsaved && !leaving, async ({ repeat }) => {
+    if (!(await confirmDiscard())) return;
+    setLeaving(true);
+    repeat();
+  });
+
+  return async function finish(task: () => Promise<unknown>) {
+    if (busy.current) return;
+    busy.current = true;
+    if (await task()) {
+      setLeaving(true);
+      allowLeaving();
+      goBack();
+    } else {
+      busy.current = false;
+    }
   };
 }

@@ -35,6 +35,12 @@ export const home = {
     confirm: 'Confirm',
     plansConfirmed_one: '{{count}} planned shift confirmed',
     plansConfirmed_other: '{{count}} planned shifts confirmed',
+    evenWith: '{{name}}: dues and advances cancel out',
+    paidToday: '{{month}}: {{name}} was paid today',
+    slip: 'Slip',
+    slipFor: 'Slip for {{name}}',
+    wentAsPlanned: 'Did these days go as planned for {{name}}?',
+    notQuite: 'Change',
   },
   tabs: {
     calendar: 'Calendar',

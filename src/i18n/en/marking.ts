@@ -43,5 +43,8 @@ export const marking = {
     people_other: '{{count}} members',
     notes: 'Notes',
     notesLanguage: 'Language of the notes',
+    offSchedule: 'This visit is outside the schedule, so it adds nothing to the pay by itself.',
+    payAmount: 'Pay {{amount}} extra',
+    noExtra: 'No extra pay',
   },
 } as const;

@@ -7,11 +7,14 @@ export const planning = {
     later: 'Once the planned days are confirmed',
     replaces: 'Marks replaced: {{total}}',
     saved: 'Shifts changed: {{total}}',
+    split: 'Shifts: {{paid}} paid leave, {{unpaid}} unpaid',
+    examples: 'Several days away, or leave to come',
   },
   swap: {
     worksOn: 'Works on this day off',
     restsOn: 'Takes this day off instead',
     saved: 'Day off swapped, with no cut in pay',
+    hint: 'Neither day changes the pay.',
   },
   catchUp: {
     hint: 'Tap a day to mark an exception.',

@@ -45,5 +45,8 @@ export const marking: Pick<Catalogue, 'marking'> = {
     people_other: '{{count}} लोग',
     notes: 'नोट',
     notesLanguage: 'नोट की भाषा',
+    offSchedule: 'यह तय दिनों से अलग है, इसलिए इसका पैसा अपने आप नहीं जुड़ता।',
+    payAmount: '{{amount}} ऊपर से दें',
+    noExtra: 'ऊपर से कुछ नहीं',
   },
 };

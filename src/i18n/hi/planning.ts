@@ -9,11 +9,14 @@ export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
     later: 'तय दिन पक्के होने पर',
     replaces: 'बदलने वाली हाज़िरी: {{total}}',
     saved: 'बदली गई पालियाँ: {{total}}',
+    split: 'पालियाँ: {{paid}} तनख़्वाह वाली छुट्टी, {{unpaid}} कटौती',
+    examples: 'कई दिन की या आगे की छुट्टी',
   },
   swap: {
     worksOn: 'इस छुट्टी के दिन काम',
     restsOn: 'बदले में इस दिन छुट्टी',
     saved: 'छुट्टी का दिन बदला, पैसा नहीं कटेगा',
+    hint: 'किसी भी दिन से तनख़्वाह नहीं बदलेगी।',
   },
   catchUp: {
     hint: 'जो दिन अलग था उसे दबाएँ।',

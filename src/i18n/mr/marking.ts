@@ -45,5 +45,8 @@ export const marking: Pick<Catalogue, 'marking'> = {
     people_other: '{{count}} माणसे',
     notes: 'टीप',
     notesLanguage: 'टिपेची भाषा',
+    offSchedule: 'ही खेप ठरलेल्या वेळेबाहेरची आहे, म्हणून तिचे पैसे आपोआप धरले जात नाहीत.',
+    payAmount: '{{amount}} जादा द्या',
+    noExtra: 'जादा पैसे नकोत',
   },
 };

@@ -14,7 +14,8 @@ type Carry = { helperId: string; month: Month; to: 'NEXT_MONTH' | 'ADVANCE' };
 
 /**
  * Squares an overpaid month. The surplus is split off its latest payments, keeping their dates and
- * methods, so what was handed over stays true. Any surplus beyond those goes back to its advance.
+ * methods, so what was handed over stays true. Any surplus beyond those was taken from an advance,
+ * and is taken from the next month instead or goes back to the advance.
  */
 export const carryOverpayment: Command<Carry> = async (context, { helperId, month, to }) => {
   const statement = statementOf(await loadBook(context.db, helperId, month), month, context.today);
@@ -22,6 +23,7 @@ export const carryOverpayment: Command<Carry> = async (context, { helperId, mont
   if (to === 'NEXT_MONTH' && !worksAfter(statement, month))
     throw new Refusal({ code: 'noNextMonth' });
 
+  const next = addMonths(month, 1);
   const amountOf = ({ amountPaise }: { amountPaise: number }) => amountPaise;
   const fromPayments = spread(-statement.balance, [...statement.payments].reverse(), amountOf);
   const fromAdvances = spread(
@@ -46,12 +48,18 @@ export const carryOverpayment: Command<Carry> = async (context, { helperId, mont
               settledWith: null,
               instalmentPaise: paise,
             }
-          : { periodMonth: addMonths(month, 1), settledWith: before.settledWith ?? month };
+          : { periodMonth: next, settledWith: before.settledWith ?? month };
       return [
         changed('payments', before, less(unlinked, paise)),
         added('payments', newPayment(context, { ...unlinked, ...destination, amountPaise: paise })),
       ];
     }),
-    ...fromAdvances.map(({ source, paise }) => changed('allocations', source, less(source, paise))),
+    ...fromAdvances.flatMap(({ source, paise }) => {
+      const moved = { ...source, id: context.newId(), periodMonth: next, amountPaise: paise };
+      return [
+        changed('allocations', source, less(source, paise)),
+        ...(to === 'NEXT_MONTH' ? [added('allocations', moved)] : []),
+      ];
+    }),
   ]);
 };

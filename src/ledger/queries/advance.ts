@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { advancesIn, type Advance } from '../../domain/advances';
 import { payments } from '../../storage/schema';
 import type { Query } from '../command';
+import { PARTS } from '../load';
 
 /** An advance with its history, or null once it is deleted or has become a salary payment. */
 export const advanceQuery = (paymentId: string): Query<Advance | null> => ({
@@ -9,7 +10,7 @@ export const advanceQuery = (paymentId: string): Query<Advance | null> => ({
   fetch: async (db) => {
     const rows = await db.query.payments.findMany({
       where: eq(payments.id, paymentId),
-      with: { allocations: true, repayments: true },
+      with: PARTS,
     });
     return advancesIn(rows)[0] ?? null;
   },

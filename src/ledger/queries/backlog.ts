@@ -3,6 +3,7 @@ import { contractDays } from '../../domain/contract';
 import { monthOf } from '../../domain/calendar';
 import type { Helper, Plan } from '../../domain/records';
 import { shiftKey, type ShiftRef } from '../../domain/statement';
+import { SHIFTS } from '../../domain/vocabulary';
 import { plans } from '../../storage/schema';
 import type { Change } from '../change';
 import type { Query } from '../command';
@@ -10,7 +11,7 @@ import { loadOpenMonths, loadShiftKeys } from '../load-accounts';
 
 export type PastShift = ShiftRef & { planned: Plan['status'] | null };
 
-/** A helper's scheduled shifts before today that have no mark, oldest first. */
+/** A helper's scheduled or planned shifts before today that have no mark, oldest first. */
 export type Backlog = { helper: Helper; shifts: PastShift[] };
 
 const isOnOrAfter = (today: string) => (change: Change) =>
@@ -29,11 +30,12 @@ export const backlogQuery: Query<Backlog[]> = {
       const marked = markedShiftsOf(helper.id);
       const shifts: PastShift[] = [];
       for (const month of openMonths.filter((open) => open <= monthOf(today))) {
-        for (const { date, shifts: scheduled } of contractDays(contract, month)) {
-          for (const shift of date < today ? scheduled : []) {
+        for (const { date, employed, shifts: scheduled } of contractDays(contract, month)) {
+          for (const shift of employed && date < today ? SHIFTS : []) {
             const key = shiftKey({ date, shift });
             if (marked.has(key)) continue;
-            shifts.push({ date, shift, planned: planned.get(helper.id + key) ?? null });
+            const plan = planned.get(helper.id + key) ?? null;
+            if (plan || scheduled.includes(shift)) shifts.push({ date, shift, planned: plan });
           }
         }
       }
