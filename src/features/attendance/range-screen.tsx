@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { addDays, isDay, monthOf, type Day } from '@/domain/calendar';
+import { addDays, earlier, isDay, later, monthOf, type Day } from '@/domain/calendar';
 import { isEmployed } from '@/domain/contract';
 import { rupees } from '@/domain/money';
 import { previewRange, type Range, type RangeStatus } from '@/domain/range';
@@ -98,10 +98,11 @@ export function RangeScreen() {
   const [from, setFrom] = useState<Day | null>(start ?? null);
   const [to, setTo] = useState<Day | null>(null);
   const [status, setStatus] = useState<RangeStatus>('AWAY');
+  // The ends may come in either order, which saves turning the month back and forth.
+  const anchor = to === null ? from : null;
   const pick = (date: Day) => {
-    const endsRange = from !== null && to === null && date >= from;
-    if (!endsRange) setFrom(date);
-    setTo(endsRange ? date : null);
+    setFrom(earlier(anchor ?? date, date));
+    setTo(anchor && later(anchor, date));
   };
   if (!helper) return null;
 
@@ -131,7 +132,8 @@ export function RangeScreen() {
         value={from}
         until={to}
         startAt={near}
-        max={from && !to ? addDays(from, LIMITS.rangeDays - 1) : undefined}
+        min={anchor ? addDays(anchor, 1 - LIMITS.rangeDays) : undefined}
+        max={anchor ? addDays(anchor, LIMITS.rangeDays - 1) : undefined}
         allows={(date) => isEmployed(helper, date)}
         onPick={pick}
       />

@@ -43,9 +43,13 @@ export function CatchUpScreen() {
   const rest = days.flatMap(({ helper, shifts }) =>
     shifts.flatMap((shift) => (shift.planned ? [] : { ...shift, helperId: helper.id })),
   );
-  const shiftText = ({ shift, planned }: PastShift) =>
-    t(`shift.${shift}`) +
-    (planned ? ` (${stateText(words, { state: 'NOT_MARKED', planned })})` : '');
+  const shiftsText = (shifts: PastShift[]) =>
+    [...groupedBy(shifts, ({ planned }) => planned)]
+      .flatMap(([planned, alike]) => [
+        alike.map(({ shift }) => t(`shift.${shift}`)).join(', '),
+        ...(planned ? [stateText(words, { state: 'NOT_MARKED', planned })] : []),
+      ])
+      .join(' · ');
   return (
     <Screen
       title={t('home.catchUp')}
@@ -72,7 +76,7 @@ export function CatchUpScreen() {
         renderItem={({ item: { helper, date, shifts } }) => (
           <LinkRow
             label={`${dayWithWeekday(date)} · ${helper.name}`}
-            detail={shifts.map(shiftText).join(', ')}
+            detail={shiftsText(shifts)}
             onPress={() => setEditing({ helperId: helper.id, date })}
           />
         )}

@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { markShifts } from '@/ledger/commands/mark-shifts';
 import type { Backlog } from '@/ledger/queries/backlog';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { Banner } from '@/ui/notices';
 import { useCommand } from '../shared/use-command';
 
 /** Turns the plans among some past shifts into marks, in one tap. */
-export function PlansToConfirm({ helper, shifts, children }: Backlog & { children?: ReactNode }) {
+export function PlansToConfirm({ helper, shifts, onChange }: Backlog & { onChange?: () => void }) {
   const words = useWords();
   const { t } = words;
   const run = useCommand();
@@ -26,9 +27,11 @@ export function PlansToConfirm({ helper, shifts, children }: Backlog & { childre
       tint="blue"
       title={t(wasAway ? 'home.awayAsPlanned' : 'home.wentAsPlanned', { name: helper.name })}
       detail={words.dayList(markings.map(({ date }) => date))}
-      action={{ label: t('home.confirm'), onPress: confirm }}
     >
-      {children}
+      <Row>
+        {onChange && <Button kind="text" label={t('home.notQuite')} onPress={onChange} />}
+        <Button kind="text" label={t('home.confirm')} onPress={confirm} />
+      </Row>
     </Banner>
   );
 }

@@ -1,7 +1,6 @@
 import { sumOf } from '@/domain/lists';
 import { useWords } from '@/i18n/use-words';
 import { backlogQuery } from '@/ledger/queries/backlog';
-import { Button } from '@/ui/button';
 import { Banner } from '@/ui/notices';
 import { PlansToConfirm } from '../catch-up/plans-to-confirm';
 import { open } from '../shared/routes';
@@ -17,9 +16,7 @@ export function BacklogNotices() {
   return (
     <>
       {backlogs.map((backlog) => (
-        <PlansToConfirm key={backlog.helper.id} {...backlog}>
-          <Button kind="text" label={t('home.notQuite')} onPress={catchUp} />
-        </PlansToConfirm>
+        <PlansToConfirm key={backlog.helper.id} {...backlog} onChange={catchUp} />
       ))}
       {count > 0 && (
         <Banner

@@ -1,10 +1,10 @@
 export const planning = {
   range: {
     title: 'Mark dates',
-    pick: 'Tap the first day, then the last.',
+    pick: 'Tap the first and the last day.',
     away: 'Away: paid leave first, then unpaid',
     now: 'Change in pay',
-    later: 'Once the planned days are confirmed',
+    later: 'Change once confirmed',
     replaces: 'Marks replaced: {{total}}',
     saved: 'Shifts changed: {{total}}',
     split: 'Shifts: {{paid}} paid leave, {{unpaid}} unpaid',

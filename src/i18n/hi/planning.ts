@@ -3,10 +3,10 @@ import type { Catalogue } from '../catalogue';
 export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
   range: {
     title: 'कई दिन की हाज़िरी',
-    pick: 'पहला दिन दबाएँ, फिर आख़िरी।',
+    pick: 'पहला और आख़िरी दिन दबाएँ।',
     away: 'छुट्टी: पहले तनख़्वाह वाली, फिर कटौती',
     now: 'तनख़्वाह में फ़र्क़',
-    later: 'तय दिन पक्के होने पर',
+    later: 'पक्का होने पर फ़र्क़',
     replaces: 'बदलने वाली हाज़िरी: {{total}}',
     saved: 'बदली गई पालियाँ: {{total}}',
     split: 'पालियाँ: {{paid}} तनख़्वाह वाली छुट्टी, {{unpaid}} कटौती',

@@ -3,10 +3,10 @@ import type { Catalogue } from '../catalogue';
 export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
   range: {
     title: 'अनेक दिवसांची नोंद',
-    pick: 'पहिला दिवस दाबा, मग शेवटचा.',
+    pick: 'पहिला आणि शेवटचा दिवस दाबा.',
     away: 'सुट्टी: आधी पगारी रजा, मग खाडा',
     now: 'पगारातला फरक',
-    later: 'ठरवलेले दिवस नक्की झाल्यावर',
+    later: 'नक्की झाल्यावर फरक',
     replaces: 'बदलणाऱ्या नोंदी: {{total}}',
     saved: 'बदललेल्या पाळ्या: {{total}}',
     split: 'पाळ्या: {{paid}} पगारी रजा, {{unpaid}} खाडा',
