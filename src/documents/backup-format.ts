@@ -1,34 +1,50 @@
 import { z } from 'zod';
 import { instant } from '../domain/fields';
 import * as records from '../domain/records';
+import { FORMAT, VERSION } from './backup-writer';
 
-export const FORMAT = 'helper-ledger';
-export const VERSION = 1;
+export const RECORD_SCHEMAS = {
+  helpers: records.helperSchema,
+  salaryTerms: records.salaryTermSchema,
+  schedules: records.scheduleSchema,
+  attendance: records.markSchema,
+  periods: records.periodSchema,
+  payments: records.paymentSchema,
+  allocations: records.allocationSchema,
+  extras: records.extraSchema,
+  plans: records.planSchema,
+  repayments: records.repaymentSchema,
+} satisfies Record<records.TableName, z.ZodType>;
 
-export const backupSchema = z.strictObject({
+const rows = z.array(z.unknown());
+
+/** The file around its records, which are checked one at a time. */
+export const envelopeSchema = z.strictObject({
   format: z.literal(FORMAT),
   version: z.literal(VERSION),
   exportedAt: instant,
-  helpers: z.array(records.helperSchema),
-  salaryTerms: z.array(records.salaryTermSchema),
-  schedules: z.array(records.scheduleSchema),
-  attendance: z.array(records.markSchema),
-  periods: z.array(records.periodSchema),
-  payments: z.array(records.paymentSchema),
-  allocations: z.array(records.allocationSchema),
-  extras: z.array(records.extraSchema),
-  plans: z.array(records.planSchema).default([]),
-  repayments: z.array(records.repaymentSchema).default([]),
+  helpers: rows,
+  salaryTerms: rows,
+  schedules: rows,
+  attendance: rows,
+  periods: rows,
+  payments: rows,
+  allocations: rows,
+  extras: rows,
+  plans: rows.default([]),
+  repayments: rows.default([]),
   settings: records.settingsSchema.optional(),
 });
 
 export type Tables = { [Name in records.TableName]: records.Records[Name][] };
 export type Backup = Tables & { settings?: records.Settings };
+export type BackupFile = Backup & { exportedAt: string };
 
 export type BackupProblem = {
   code:
     | 'tooLarge'
     | 'unreadable'
+    | 'encoding'
     | 'notJson'
     | 'format'
     | 'version'
@@ -46,19 +62,20 @@ export type BackupProblem = {
   name?: string;
   /** Records are numbered from 1. */
   at?: { table: records.TableName; number: number };
+  /** Whose record it is and for when, as far as that can be read. */
+  about?: { helper?: string; date?: string };
 };
-
-export const writeBackup = (backup: Backup, now: Date) =>
-  JSON.stringify({ format: FORMAT, version: VERSION, exportedAt: now.toISOString(), ...backup });
 
 export type Summary = { helpers: number; range: { from: string; to: string } | null };
 
 export function summaryOf({ helpers, attendance, payments, extras, repayments }: Tables): Summary {
   let range: Summary['range'] = null;
-  for (const { date } of [attendance, payments, extras, repayments].flat()) {
-    range ??= { from: date, to: date };
-    if (date < range.from) range.from = date;
-    if (date > range.to) range.to = date;
+  for (const dated of [attendance, payments, extras, repayments]) {
+    for (const { date } of dated) {
+      range ??= { from: date, to: date };
+      if (date < range.from) range.from = date;
+      if (date > range.to) range.to = date;
+    }
   }
   return { helpers: helpers.length, range };
 }

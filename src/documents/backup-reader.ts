@@ -1,47 +1,95 @@
 import type { z } from 'zod';
-import { monthOf } from '../domain/calendar';
+import { isDay, isMonth, monthOf } from '../domain/calendar';
 import type { TableName } from '../domain/records';
 import { firstProblemIn } from './backup-checks';
-import { backupSchema, FORMAT, VERSION, type Backup, type BackupProblem } from './backup-format';
+import {
+  envelopeSchema,
+  RECORD_SCHEMAS,
+  summaryOf,
+  type BackupFile,
+  type BackupProblem,
+  type Summary,
+} from './backup-format';
+import { FORMAT, VERSION } from './backup-writer';
 
-type Header = { format?: unknown; version?: unknown } | null;
+export type Reading = { backup: BackupFile; summary: Summary } | { problem: BackupProblem };
+type Unchecked = Record<string, unknown> | null | undefined;
 
 const LONGEST_NAME = 60;
+const ROWS_PER_STEP = 250;
+const TABLES = Object.keys(RECORD_SCHEMAS) as TableName[];
 
-function problemOf(issue: z.core.$ZodIssue): BackupProblem {
-  const [table, index] = issue.path;
-  const at =
-    typeof index === 'number' ? { table: table as TableName, number: index + 1 } : undefined;
-  return issue.code === 'unrecognized_keys'
-    ? { code: 'unknownKey', name: issue.keys[0]?.slice(0, LONGEST_NAME), at }
-    : {
-        code: 'invalid',
-        name: issue.path.slice(at && issue.path.length > 2 ? 2 : 0).join('.'),
-        at,
-      };
+function problemOf({ issues: [issue] }: z.ZodError): BackupProblem {
+  return issue?.code === 'unrecognized_keys'
+    ? { code: 'unknownKey', name: issue.keys[0]?.slice(0, LONGEST_NAME) }
+    : { code: 'invalid', name: issue?.path.join('.').slice(0, LONGEST_NAME) || 'id' };
 }
 
-/** A file's records, or the first thing wrong with it. It never consults the clock. */
-export function readBackup(text: string): { backup: Backup } | { problem: BackupProblem } {
-  let json: Header;
-  try {
-    json = JSON.parse(text.replace(/^\uFEFF/, '')) as Header;
-  } catch {
-    return { problem: { code: 'notJson' } };
-  }
-  if (json?.format !== FORMAT) return { problem: { code: 'format' } };
-  if (typeof json.version === 'number' && json.version !== VERSION)
-    return { problem: { code: 'version', name: String(json.version) } };
+/** Adds whose record it is and its date, which people can find where they can't find a number. */
+function located(problem: BackupProblem, tables: Record<TableName, unknown[]>): Reading {
+  if (!problem.at) return { problem };
+  const { table, number } = problem.at;
+  const withId = (rows: unknown[], id: unknown) =>
+    (rows as Unchecked[]).find((row) => id !== undefined && row?.id === id);
+  const row = tables[table][number - 1] as Unchecked;
+  const owned = withId(tables.payments, row?.paymentId) ?? row;
+  const name = (table === 'helpers' ? row : withId(tables.helpers, owned?.helperId))?.name;
+  const date = row?.date ?? row?.effectiveFrom ?? row?.month ?? row?.periodMonth;
+  const about = {
+    helper: typeof name === 'string' ? name.slice(0, LONGEST_NAME) : undefined,
+    date: typeof date === 'string' && (isDay(date) || isMonth(date)) ? date : undefined,
+  };
+  return { problem: { ...problem, about } };
+}
 
-  const parsed = backupSchema.safeParse(json);
-  if (!parsed.success) {
-    const [issue] = parsed.error.issues;
-    return { problem: issue ? problemOf(issue) : { code: 'format' } };
+function envelopeOf(text: string) {
+  const refuse = (problem: BackupProblem) => ({ problem });
+  // Bytes that aren't UTF-8 were decoded to U+FFFD, and would be restored as garbled names.
+  if (text.includes('\uFFFD')) return refuse({ code: 'encoding' });
+  let json: Unchecked;
+  try {
+    json = JSON.parse(text.replace(/^\uFEFF/, '')) as Unchecked;
+  } catch {
+    return refuse({ code: 'notJson' });
   }
-  const backup = parsed.data;
+  if (json?.format !== FORMAT) return refuse({ code: 'format' });
+  if (typeof json.version === 'number' && json.version !== VERSION) {
+    return refuse({ code: 'version', name: String(json.version) });
+  }
+  const { data, error } = envelopeSchema.safeParse(json);
+  return error ? refuse(problemOf(error)) : data;
+}
+
+/** `readBackup` in short steps, yielding the fraction done, so that a screen can draw between. */
+export function* readingSteps(text: string): Generator<number, Reading> {
+  const file = envelopeOf(text);
+  if ('problem' in file) return file;
+  const total = TABLES.reduce((sum, table) => sum + file[table].length, 0);
+  let done = 0;
+  for (const table of TABLES) {
+    const rows = file[table];
+    for (let index = 0; index < rows.length; index++) {
+      const { data, error } = RECORD_SCHEMAS[table].safeParse(rows[index]);
+      if (error) return located({ ...problemOf(error), at: { table, number: index + 1 } }, file);
+      // In place, so that a large file is not held twice.
+      rows[index] = data;
+      if (++done % ROWS_PER_STEP === 0) yield done / total;
+    }
+  }
+
+  const backup = file as BackupFile;
   for (const payment of backup.payments) {
     if (payment.type === 'SALARY') payment.periodMonth ??= monthOf(payment.date);
   }
   const problem = firstProblemIn(backup);
-  return problem ? { problem } : { backup };
+  return problem ? located(problem, file) : { backup, summary: summaryOf(backup) };
+}
+
+/** A file's records, or the first thing wrong with it. It never consults the clock. */
+export function readBackup(text: string): Reading {
+  const steps = readingSteps(text);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

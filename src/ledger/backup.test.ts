@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { writeBackup } from '@/documents/backup-format';
 import { readBackup } from '@/documents/backup-reader';
 import { testLedger } from '../../test/ledger';
 import { sqliteControl } from '../../test/stand-ins/expo-sqlite-native';
 import { finaliseMonth } from './commands/periods';
 import { restore } from './commands/restore';
+import { exportBackup } from './export-backup';
 import { backupQuery } from './queries/backup';
 
 const fixture = (path) => readFileSync(`test/fixtures/${path}`, 'utf8');
@@ -55,7 +55,10 @@ test('a ledger with a finalised month comes back the same', async () => {
   const before = await old.read(backupQuery);
   expect(before.periods[0].status).toBe('FINALISED');
   const fresh = await testLedger();
-  await fresh.run(restore, readBackup(writeBackup(before, new Date())).backup);
+  await fresh.run(
+    restore,
+    readBackup((await exportBackup(old.connection.read, () => new Date())).text).backup,
+  );
   expect(await fresh.read(backupQuery)).toEqual(before);
 });
 

@@ -3,6 +3,7 @@ import { NeedsConfirmation, type Question } from '../domain/refusal';
 import type { Connection } from '../storage/connection';
 import type { Change } from './change';
 import type { Command, Commit, Query } from './command';
+import { noteChange } from './preferences';
 import { writeChanges } from './write';
 
 export type Ledger = ReturnType<typeof createLedger>;
@@ -31,6 +32,7 @@ export function createLedger(connection: Connection, { now, newId }: Services) {
           write: async (changes) => {
             if (changes.length === 0) return;
             await writeChanges(db, changes);
+            if (steps.length === 0) await noteChange(db, today);
             steps.push(changes);
           },
           confirm: (question) => {

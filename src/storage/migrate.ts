@@ -9,12 +9,20 @@ const MIGRATIONS = Object.keys(sources)
   .sort()
   .map((name) => sources[name] as string);
 
-/** Brings the schema up to date in one transaction. `user_version` counts the migrations applied. */
-export async function migrate(sqlite: SQLiteDatabase, migrations = MIGRATIONS) {
+/**
+ * Brings the schema up to date in one transaction. `user_version` counts the migrations applied.
+ * Unless the database is new, `beforeChange` must succeed first.
+ */
+export async function migrate(
+  sqlite: SQLiteDatabase,
+  beforeChange?: () => Promise<unknown>,
+  migrations = MIGRATIONS,
+) {
   const header = await sqlite.getFirstAsync<{ user_version: number }>('pragma user_version');
   const applied = header?.user_version ?? 0;
   if (applied > migrations.length) throw new NewerDatabase();
   if (applied === migrations.length) return;
+  if (applied > 0) await beforeChange?.();
 
   // With foreign keys on, rebuilding a table would act on the rows that refer to it.
   await sqlite.execAsync('pragma foreign_keys = off');

@@ -8,6 +8,10 @@ const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
 const device = join(tmpdir(), `helper-ledger-${randomUUID()}`);
 const directory = join(device, 'documents', 'SQLite');
 const opened = new Set();
+const resets = [];
+
+/** Resets a stand-in after each test. `afterEach` won't do, as a route may load one mid-test. */
+export const onWipe = (reset) => void resets.push(reset);
 
 export const sqliteControl = {
   /** The folder that holds all of the phone's files. */
@@ -19,6 +23,7 @@ export const sqliteControl = {
   wipe() {
     for (const database of opened) if (database.isOpen) database.close();
     opened.clear();
+    for (const reset of resets) reset();
     rmSync(device, { recursive: true, force: true });
     sqliteControl.beforeStatement = () => {};
   },

@@ -1,81 +1,48 @@
 import { useState } from 'react';
-import {
-  summaryOf,
-  writeBackup,
-  type Backup,
-  type BackupProblem,
-  type Summary,
-} from '@/documents/backup-format';
-import { readBackup } from '@/documents/backup-reader';
-import { localDayOf } from '@/domain/calendar';
+import { BACKUP_TYPE, backupNameAt } from '@/documents/backup-writer';
 import { causeOf } from '@/i18n/problems';
-import { restore } from '@/ledger/commands/restore';
-import { backupQuery } from '@/ledger/queries/backup';
-import { saveBackupFile } from '@/platform/backup-file';
-import { pickTextFile } from '@/platform/pick-file';
 import { useWords } from '@/i18n/use-words';
+import { now } from '@/platform/clock';
 import { useOverlays } from '@/ui/overlays';
-import { useCommand } from '../shared/use-command';
 import { useLedger } from '../shared/use-ledger';
+import { loadWork } from './load-work';
 
-const MOST_BYTES = 100 * 1024 * 1024;
-
-type Stage =
-  | { name: 'idle' | 'done' }
-  | { name: 'refused'; problem: BackupProblem }
-  | { name: 'ready'; backup: Backup; inFile: Summary; onDevice: Summary };
-
-const fileNameAt = (now: Date) =>
-  `helper-ledger-${localDayOf(now)}-${now.toTimeString().slice(0, 8).replaceAll(':', '')}.json`;
-
+/** `progress` is null unless a backup is being made. */
 export function useBackup() {
   const ledger = useLedger();
-  const run = useCommand();
-  const { toast } = useOverlays();
+  const { toast, confirm } = useOverlays();
   const { t } = useWords();
-  const [stage, setStage] = useState<Stage>({ name: 'idle' });
-  const [busy, setBusy] = useState(false);
+  const [progress, setProgress] = useState<number | null>(null);
 
-  function whileBusy(work: () => Promise<void>) {
-    setBusy(true);
-    void work().finally(() => setBusy(false));
+  async function send(name: string, text: string) {
+    await (await loadWork()).shareText({ name, text, mimeType: BACKUP_TYPE });
+    // The share sheet reports the same whether the file was sent or not.
+    return confirm({
+      title: t('backup.sent.title'),
+      message: t('backup.sent.message'),
+      confirmLabel: t('backup.sent.yes'),
+      cancelLabel: t('backup.sent.no'),
+    });
   }
 
-  async function save() {
-    const now = new Date();
-    const name = fileNameAt(now);
-    try {
-      const text = writeBackup(await ledger.read(backupQuery), now);
-      if (await saveBackupFile(name, text)) toast({ message: t('backup.saved', { name }) });
-    } catch (error) {
-      toast({ message: t('backup.notSaved', { cause: causeOf(error) }), failure: true });
-    }
+  async function make(how: 'save' | 'share') {
+    const work = await loadWork();
+    const { text, at, revision } = await work.exportBackup(work.readerOf(ledger), now, setProgress);
+    const name = backupNameAt(at);
+    if (!(await (how === 'save' ? work.saveBackupFile : send)(name, text))) return;
+    await ledger.run(work.noteBackup, { at, revision });
+    if (how === 'save') toast({ message: t('backup.saved', { name }) });
   }
 
-  async function pick(): Promise<Stage> {
-    const file = await pickTextFile(MOST_BYTES);
-    if (file === null) return { name: 'idle' };
-    if (file === 'tooLarge') return { name: 'refused', problem: { code: file } };
-    const read = readBackup(file.text);
-    if ('problem' in read) return { name: 'refused', ...read };
-    const onDevice = summaryOf(await ledger.read(backupQuery));
-    return { name: 'ready', ...read, inFile: summaryOf(read.backup), onDevice };
+  function start(how: 'save' | 'share') {
+    if (progress !== null) return;
+    setProgress(0);
+    void make(how)
+      .catch((error: unknown) =>
+        toast({ message: t('backup.notSaved', { cause: causeOf(error) }), failure: true }),
+      )
+      .finally(() => setProgress(null));
   }
 
-  return {
-    stage,
-    busy,
-    save: () => whileBusy(save),
-    pick: () =>
-      whileBusy(() =>
-        pick().then(setStage, () => setStage({ name: 'refused', problem: { code: 'unreadable' } })),
-      ),
-    replace: (backup: Backup) =>
-      whileBusy(async () => {
-        // An Undo still on screen would belong to the records being replaced.
-        toast(null);
-        if (await run(restore, backup)) setStage({ name: 'done' });
-      }),
-    cancel: () => setStage({ name: 'idle' }),
-  };
+  return { progress, save: () => start('save'), share: () => start('share') };
 }

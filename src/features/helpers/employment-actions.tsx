@@ -6,6 +6,7 @@ import { archiveHelper, rejoinHelper, unarchiveHelper } from '@/ledger/commands/
 import { Button } from '@/ui/button';
 import { DatePicker } from '@/ui/date-picker';
 import { Sheet } from '@/ui/sheet';
+import { DeleteHelperButton } from '../backup/delete-helper-button';
 import { useCommand } from '../shared/use-command';
 
 export function EmploymentActions({ helper }: { helper: Helper }) {
@@ -39,6 +40,7 @@ export function EmploymentActions({ helper }: { helper: Helper }) {
           onPress={() => (endDate === null ? setAskingDate(true) : archive())}
         />
       )}
+      <DeleteHelperButton helper={helper} />
       {askingDate && (
         <Sheet
           title={t(endDate === null ? 'helper.askLastDay' : 'helper.askRejoin')}

@@ -14,6 +14,9 @@ import { EmptyState } from '@/ui/notices';
 import { Disclosure, LinkRow } from '@/ui/rows';
 import { Screen } from '@/ui/screen';
 import { useToday } from '@/ui/today';
+import { BackupOffer } from '../backup/backup-offer';
+import { CopyFailure } from '../backup/copy-failure';
+import { FirstRestore } from '../backup/first-restore';
 import { helperHref, open } from '../shared/routes';
 import { useLedgerQuery } from '../shared/use-ledger';
 import { BacklogNotices } from './backlog-notices';
@@ -28,6 +31,7 @@ function FirstRun() {
   return (
     <EmptyState icon={NotebookPen} title={t('home.empty.title')} message={t('home.empty.message')}>
       <Button icon={Plus} label={t('home.addHelper')} onPress={addHelper} />
+      <FirstRestore />
     </EmptyState>
   );
 }
@@ -111,6 +115,9 @@ export function HomeScreen() {
           ))}
           <EveryoneCame statements={inView} />
           <BacklogNotices />
+          {/* Below the tiles, so that coming and going never moves one under a finger. */}
+          <CopyFailure />
+          <BackupOffer />
           <ArchivedHelpers statements={statements.filter(isPutAway)} />
         </>
       )}

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import AppWindow from 'lucide-react-native/icons/app-window';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -9,16 +10,20 @@ import { causeOf } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { NewerDatabase } from '@/ledger/open-ledger';
 import { Button } from '@/ui/button';
+import type { IconShape } from '@/ui/icon';
 import { layout } from '@/ui/layout';
 import { EmptyState } from '@/ui/notices';
 import { Text } from '@/ui/text';
 import { SPACE, themedStyles } from '@/ui/theme';
+import { RescueButton } from '../backup/rescue-button';
 
 type Props = {
-  kind: 'wontOpen' | 'newer' | 'screen' | 'missing';
+  kind: 'wontOpen' | 'newer' | 'elsewhere' | 'screen' | 'missing';
   error?: unknown;
   children?: ReactNode;
 };
+
+const ICONS: Partial<Record<Props['kind'], IconShape>> = { missing: SearchX, elsewhere: AppWindow };
 
 function Failure({ kind, error, children }: Props) {
   const { t } = useWords();
@@ -26,7 +31,7 @@ function Failure({ kind, error, children }: Props) {
   return (
     <ScrollView role="main" style={styles.page} contentContainerStyle={styles.content}>
       <EmptyState
-        icon={kind === 'missing' ? SearchX : TriangleAlert}
+        icon={ICONS[kind] ?? TriangleAlert}
         title={t(`failures.${kind}.title`)}
         message={t(`failures.${kind}.message`)}
       >
@@ -47,9 +52,12 @@ export function OpenFailure({ error, retry }: { error: unknown; retry: () => voi
   return (
     <Failure kind="wontOpen" error={error}>
       <Button label={t('common.retry')} onPress={retry} />
+      <RescueButton />
     </Failure>
   );
 }
+
+export const OpenElsewhere = () => <Failure kind="elsewhere" />;
 
 export function NothingHere() {
   const { t } = useWords();

@@ -91,6 +91,10 @@ export const problems = {
       message:
         'Your records have not been changed or replaced. Close the app, check that the device has free space, and try again.',
     },
+    elsewhere: {
+      title: 'The ledger is open in another tab',
+      message: 'Carry on there, or close that tab and this one will take over.',
+    },
     newer: {
       title: 'Update the app',
       message:

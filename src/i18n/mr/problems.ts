@@ -90,6 +90,10 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
       message:
         'तुमच्या नोंदी बदललेल्या किंवा पुसलेल्या नाहीत. ॲप बंद करा, फोनमध्ये जागा आहे का पाहा, आणि पुन्हा प्रयत्न करा.',
     },
+    elsewhere: {
+      title: 'हिशोब दुसऱ्या टॅबमध्ये उघडा आहे',
+      message: 'तिथेच काम करा, किंवा तो टॅब बंद करा म्हणजे हिशोब इथे उघडेल.',
+    },
     newer: {
       title: 'ॲप अपडेट करा',
       message:

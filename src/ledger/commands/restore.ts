@@ -1,18 +1,31 @@
 import type { Backup } from '../../documents/backup-format';
+import { sumOf } from '../../domain/lists';
 import { putRows, TABLE_NAMES } from '../../storage/rows';
 import * as tables from '../../storage/schema';
 import type { Command } from '../command';
-import { readPreference, writePreference } from '../preferences';
+import { noteChange, readPreference, writePreference } from '../preferences';
+import { noteBackup } from './backup-status';
 
-const ROWS_PER_STATEMENT = 1000;
+const ROWS_PER_STATEMENT = 2000;
+
+type Restoring = Backup & {
+  /** When the file was saved, if it is a backup that the user holds and not an automatic copy. */
+  savedAt?: Date;
+  onProgress?: (fraction: number) => void;
+};
 
 /** Replaces every record with those of a backup that `readBackup` has accepted. */
-export const restore: Command<Backup> = async (context, backup) => {
+export const restore: Command<Restoring> = async (context, { savedAt, onProgress, ...backup }) => {
   const { db } = context;
   for (const name of [...TABLE_NAMES].reverse()) await db.delete(tables[name]);
+  const total = sumOf(TABLE_NAMES, (name) => backup[name].length);
+  let done = 0;
   for (const name of TABLE_NAMES) {
     for (let start = 0; start < backup[name].length; start += ROWS_PER_STATEMENT) {
-      await putRows(db, name, backup[name].slice(start, start + ROWS_PER_STATEMENT));
+      const rows = backup[name].slice(start, start + ROWS_PER_STATEMENT);
+      await putRows(db, name, rows);
+      done += rows.length;
+      onProgress?.(done / total);
     }
   }
   if (backup.settings) {
@@ -21,5 +34,7 @@ export const restore: Command<Backup> = async (context, backup) => {
     const reminders = { ...backup.settings.reminders, permissionGranted };
     await writePreference(context, 'settings', { ...backup.settings, reminders });
   }
+  await noteChange(db, context.today);
+  if (savedAt) await noteBackup(context, { at: savedAt });
   context.announce('everything');
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { onWipe } from '../expo-sqlite-native';
 import { File, fileControl, Paths } from './expo-file-system';
 
 export const pickerControl = {
@@ -10,7 +11,7 @@ export const pickerControl = {
    */
   picked: null,
 };
-afterEach(() => void (pickerControl.picked = null));
+onWipe(() => void (pickerControl.picked = null));
 
 export async function getDocumentAsync({ copyToCacheDirectory = true } = {}) {
   if (pickerControl.picked === null) return { canceled: true, assets: null };

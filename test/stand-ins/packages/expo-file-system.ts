@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
-import { sqliteControl } from '../expo-sqlite-native';
+import { onWipe, sqliteControl } from '../expo-sqlite-native';
 
 const PROVIDER = 'content://documents';
 const isContent = (uri) => uri.startsWith(PROVIDER);
@@ -33,7 +33,7 @@ export const fileControl = {
   pickedUri: (path) =>
     Platform.OS === 'android' ? uriOf(path).replace('file://', PROVIDER) : uriOf(path),
 };
-afterEach(() => Object.assign(fileControl, defaults()));
+onWipe(() => Object.assign(fileControl, defaults()));
 
 class Entry {
   constructor(first, ...names) {

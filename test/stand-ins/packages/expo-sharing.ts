@@ -2,12 +2,13 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { onWipe } from '../expo-sqlite-native';
 
 export const sharingControl = {
   /** What was offered, oldest first, as `{ name, mimeType, bytes, text }`. */
   shared: [],
 };
-afterEach(() => void sharingControl.shared.splice(0));
+onWipe(() => void sharingControl.shared.splice(0));
 
 export const isAvailableAsync = async () => true;
 

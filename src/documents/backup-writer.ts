@@ -1,0 +1,30 @@
+import { localDayOf, localTimeOf } from '../domain/calendar';
+import type { Settings, TableName } from '../domain/records';
+
+export const FORMAT = 'helper-ledger';
+export const VERSION = 1;
+export const BACKUP_TYPE = 'application/json';
+export const MOST_BACKUP_BYTES = 100 * 1024 * 1024;
+
+/** Each table's records as runs of JSON objects with commas between them. */
+export type TableTexts = [name: TableName, pages: string[]][];
+
+export function writeBackup(tables: TableTexts, settings: Settings, now: Date) {
+  const head = { format: FORMAT, version: VERSION, exportedAt: now.toISOString(), settings };
+  const parts = [JSON.stringify(head).slice(0, -1)];
+  for (const [name, pages] of tables) {
+    parts.push(`,\n"${name}":[\n`);
+    // The reader takes a bare U+FFFD for damage, so one that a user typed is escaped.
+    pages.forEach((page, index) =>
+      parts.push(index > 0 ? ',\n' : '', page.replaceAll('\uFFFD', '\\ufffd')),
+    );
+    parts.push(']');
+  }
+  return [...parts, '}\n'].join('');
+}
+
+/** `2026-06-24-0905`, on the device's clock. */
+export const stampOf = (now: Date) => `${localDayOf(now)}-${localTimeOf(now).replace(':', '')}`;
+
+export const backupNameAt = (now: Date) =>
+  `${FORMAT}-${stampOf(now)}${String(now.getSeconds()).padStart(2, '0')}.json`;

@@ -1,0 +1,1 @@
+export const loadWork = () => import('./backup-work');

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import type { BackupFile, BackupProblem, Summary } from '@/documents/backup-format';
+import { MOST_BACKUP_BYTES } from '@/documents/backup-writer';
+import { causeOf, failureText } from '@/i18n/problems';
+import { useWords } from '@/i18n/use-words';
+import type { RestorePreview } from '@/ledger/queries/restore-preview';
+import { pickTextFile } from '@/platform/pick-file';
+import { useOverlays } from '@/ui/overlays';
+import { useLedger } from '../shared/use-ledger';
+import { loadWork } from './load-work';
+import { problemText } from './problem-text';
+
+export type Ready = RestorePreview & { backup: BackupFile; summary: Summary; isCopy: boolean };
+type Step = 'checking' | 'copying' | 'restoring';
+
+type Stage =
+  | { name: 'idle' | 'picking' }
+  | { name: 'working'; step: Step; fraction: number }
+  | ({ name: 'ready' } & Ready)
+  | { name: 'refused'; why: string }
+  /** `undoWith` names the copy of what was replaced. */
+  | { name: 'done'; undoWith?: string };
+
+export type Restore = ReturnType<typeof useRestore>;
+
+export function useRestore() {
+  const ledger = useLedger();
+  const { toast, confirm } = useOverlays();
+  const words = useWords();
+  const { t } = words;
+  const [stage, setStage] = useState<Stage>({ name: 'idle' });
+
+  const refusal = (problem: BackupProblem): Stage => ({
+    name: 'refused',
+    why: problemText(words, problem),
+  });
+  const unreadable = (error: unknown) => refusal({ code: 'unreadable', name: causeOf(error) });
+  function begin(step: Step) {
+    const onProgress = (fraction: number) => setStage({ name: 'working', step, fraction });
+    onProgress(0);
+    return onProgress;
+  }
+
+  async function check(text: string, isCopy: boolean): Promise<Stage> {
+    const onProgress = begin('checking');
+    const work = await loadWork();
+    const reading = await work.readWithProgress(text, onProgress);
+    if ('problem' in reading) return refusal(reading.problem);
+    const preview = await ledger.read(work.restorePreviewQuery(reading.backup));
+    return { name: 'ready', ...reading, ...preview, isCopy };
+  }
+
+  async function pick(): Promise<Stage> {
+    setStage({ name: 'picking' });
+    const file = await pickTextFile(MOST_BACKUP_BYTES);
+    if (file === null) return { name: 'idle' };
+    return file === 'tooLarge' ? refusal({ code: file }) : check(file.text, false);
+  }
+
+  async function openCopy(name: string) {
+    begin('checking');
+    return check(await (await loadWork()).readStored(name), true);
+  }
+
+  /** Damaged records can't be copied, and a restore is how they are mended. */
+  const goesOnWithoutCopy = (error: unknown) =>
+    confirm({
+      title: t('backup.noCopy.title'),
+      message: t('backup.noCopy.message', { cause: causeOf(error) }),
+      confirmLabel: t('backup.noCopy.confirm'),
+      cancelLabel: t('backup.keep'),
+      destructive: true,
+    });
+
+  async function replace({ backup, isCopy }: Ready): Promise<Stage> {
+    // An Undo still on screen would belong to the records being replaced.
+    toast(null);
+    const onCopying = begin('copying');
+    const work = await loadWork();
+    const copy = await work.makeSafetyCopy(ledger, 'restore', onCopying).then(
+      (made) => ({ undoWith: made?.name }),
+      async (error: unknown) => ((await goesOnWithoutCopy(error)) ? {} : null),
+    );
+    if (!copy) return { name: 'idle' };
+    const savedAt = isCopy ? undefined : new Date(backup.exportedAt);
+    await ledger.run(work.restore, { ...backup, savedAt, onProgress: begin('restoring') });
+    return { name: 'done', ...copy };
+  }
+
+  return {
+    stage,
+    pick: () => void pick().catch(unreadable).then(setStage),
+    openCopy: (name: string) => void openCopy(name).catch(unreadable).then(setStage),
+    replace: (ready: Ready) =>
+      void replace(ready).then(setStage, (error: unknown) =>
+        setStage({ name: 'refused', why: failureText(words, error) }),
+      ),
+    cancel: () => setStage({ name: 'idle' }),
+  };
+}

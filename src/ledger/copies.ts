@@ -1,0 +1,69 @@
+// Automatic copies are ordinary backup files, kept on the device.
+import {
+  copiesAmong,
+  KEPT,
+  nextCopyName,
+  supersededBy,
+  type CopyReason,
+} from '../documents/copy-names';
+import { localDayOf } from '../domain/calendar';
+import { deleteFile, writeInFolder } from '../platform/backup-file';
+import { now } from '../platform/clock';
+import { deleteStored, listStored, writeStored } from '../platform/copy-store';
+import { noteDailyCopy, setCopyFolder } from './commands/backup-status';
+import { exportBackup, readerOf, type OnProgress, type Read } from './export-backup';
+import type { Ledger } from './ledger';
+import { readPreference, type CopyFolder } from './preferences';
+import { copyFolderQuery } from './queries/backup-status';
+
+export const listCopies = async () => copiesAmong(await listStored());
+
+/** Null for an empty ledger, which has nothing to lose and must not push out a useful copy. */
+export async function makeCopy(read: Read, reason: CopyReason, onProgress?: OnProgress) {
+  const exported = await exportBackup(read, now, onProgress);
+  if (exported.isEmpty) return null;
+  const earlier = await listCopies();
+  const name = nextCopyName(earlier, reason, exported.at);
+  await writeStored(name, exported.text);
+  // An old copy that won't go is tried again next time, and the new one stands.
+  await Promise.allSettled(supersededBy(reason, earlier).map((old) => deleteStored(old.name)));
+  return { ...exported, name };
+}
+
+export const makeSafetyCopy = (ledger: Ledger, reason: CopyReason, onProgress?: OnProgress) =>
+  makeCopy(readerOf(ledger), reason, onProgress);
+
+/** Only this install's files are pruned: the folder may hold all that is left of an earlier one. */
+async function addToFolder(folder: CopyFolder, name: string, text: string): Promise<CopyFolder> {
+  const files = [await writeInFolder(folder.uri, name, text), ...folder.files];
+  files.splice(KEPT.daily).forEach(deleteFile);
+  return { uri: folder.uri, name: folder.name, files };
+}
+
+/** Starts keeping copies in a folder, once the first has been written there. */
+export async function keepCopiesIn(ledger: Ledger, picked: Pick<CopyFolder, 'uri' | 'name'>) {
+  const before = await ledger.read(copyFolderQuery);
+  const folder = { ...picked, files: before?.uri === picked.uri ? before.files : [] };
+  const { text, at, isEmpty } = await exportBackup(readerOf(ledger), now);
+  const name = nextCopyName(await listCopies(), 'daily', at);
+  await ledger.run(setCopyFolder, isEmpty ? folder : await addToFolder(folder, name, text));
+}
+
+/** Makes today's copy, unless there is one already or nothing has changed since the last. */
+export async function makeDailyCopy(ledger: Ledger) {
+  const read = readerOf(ledger);
+  if ((await read((db) => readPreference(db, 'uncopiedSince'))) === null) return;
+  const latest = (await listCopies()).find(({ reason }) => reason === 'daily');
+  if (latest?.day === localDayOf(now())) return;
+  const copy = await makeCopy(read, 'daily');
+  if (!copy) return;
+  await ledger.run(noteDailyCopy, copy);
+
+  const folder = await ledger.read(copyFolderQuery);
+  if (!folder) return;
+  const after = await addToFolder(folder, copy.name, copy.text).catch((error: unknown) => ({
+    ...folder,
+    failure: error instanceof Error ? error.message : String(error),
+  }));
+  await ledger.run(setCopyFolder, after);
+}
