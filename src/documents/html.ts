@@ -29,7 +29,7 @@ const PRINT_CSS = `
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   html { -webkit-text-size-adjust: 100%; }
   body {
-    margin: 0; color: #000; background: #fff; overflow-wrap: break-word;
+    margin: 0 1pt; color: #000; background: #fff; overflow-wrap: break-word;
     font: 10pt/1.5 system-ui, -apple-system, 'Noto Sans', 'Noto Sans Devanagari', sans-serif;
   }
   h1, h2, p { margin: 0; }

@@ -9,7 +9,7 @@ import { html } from './html';
 export const CALENDAR_CSS = `
   .calendar { table-layout: fixed; }
   .calendar th, .calendar td { padding: 1pt 0 2pt; text-align: center; border: 0; font-size: 8pt; white-space: nowrap; }
-  .mark { display: inline-block; width: 14pt; height: 14pt; line-height: 13pt; vertical-align: middle;
+  .mark { display: inline-block; width: 13pt; height: 13pt; line-height: 12pt; vertical-align: middle;
     font-size: 8.5pt; font-weight: bold; text-align: center; color: #000; border: 0.5pt solid #666; }
   .mark + .mark { border-left: 0; }
   .ABSENT_UNPAID { background: #000; border-color: #000; color: #fff; }
@@ -17,6 +17,7 @@ export const CALENDAR_CSS = `
   .DAY_OFF { background: #e4e4e4; border-color: #e4e4e4; }
   .NOT_EMPLOYED { border-color: transparent; }
   .outside { color: #999; }
+  .legend { margin: 3pt 0; }
   .legend span.key { display: inline-block; margin: 3pt 8pt 0 0; }
 `;
 

@@ -27,6 +27,7 @@ const CSS = `
   .balance { display: flex; flex-wrap: wrap; justify-content: space-between; margin: 8pt 0 4pt;
     padding: 5pt 8pt; border: 1.5pt solid #000; font-size: 13pt; font-weight: bold; }
   .revised { margin-top: 8pt; padding: 3pt 8pt; border-left: 3pt solid #000; background: #eee; }
+  footer { break-before: avoid; page-break-before: avoid; }
   .signatures { display: flex; gap: 60pt; padding: 52pt 0 10pt; }
   .signatures p { flex: 1; padding-top: 2pt; border-top: 0.5pt solid #000; }
 `;
@@ -101,13 +102,13 @@ export function statementPage(
       </section>
     </div>
     ${extrasOf(words, statement)} ${paymentsOf(words, statement)} ${advancesOf(words, statement)}
-    ${withNotes && notesOf(words, statement)}
     <footer class="keep muted">
       <div class="signatures">
         <p>${t('pdf.helperSigns')}</p>
         <p>${t('pdf.employerSigns')}</p>
       </div>
       <p>${title} · ${t('pdf.madeOn', { date: words.dayWithYear(today) })}</p>
-    </footer>`;
+    </footer>
+    ${withNotes && notesOf(words, statement)}`;
   return a4Page({ title, language: words.language, body, css: CSS + CALENDAR_CSS + LISTS_CSS });
 }

@@ -52,7 +52,7 @@ export const reports = {
     advances: 'Advances',
     given: 'Given',
     takenNow: 'Taken this month',
-    takenOtherwise: 'Other months, repaid or waived',
+    takenOtherwise: 'Cleared otherwise',
     left: 'Left',
     advanceLeft: 'Advance left on {{date}}',
     helperSigns: 'Helper’s signature or thumbprint',

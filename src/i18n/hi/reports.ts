@@ -54,7 +54,7 @@ export const reports: Pick<Catalogue, 'reports' | 'table' | 'pdf'> = {
     advances: 'एडवांस',
     given: 'दिया',
     takenNow: 'इस महीने कटा',
-    takenOtherwise: 'दूसरे महीने, लौटाया या माफ़',
+    takenOtherwise: 'इसके अलावा चुका',
     left: 'बाकी',
     advanceLeft: '{{date}} को एडवांस बाकी',
     helperSigns: 'हेल्पर के दस्तख़त या अँगूठा',

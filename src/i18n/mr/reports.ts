@@ -54,7 +54,7 @@ export const reports: Pick<Catalogue, 'reports' | 'table' | 'pdf'> = {
     advances: 'उचल',
     given: 'दिली',
     takenNow: 'या महिन्यात कापली',
-    takenOtherwise: 'इतर महिने, परत किंवा माफ',
+    takenOtherwise: 'इतर वेळी फिटली',
     left: 'बाकी',
     advanceLeft: '{{date}} रोजी उचल बाकी',
     helperSigns: 'मदतनिसाची सही किंवा अंगठा',

@@ -1,0 +1,94 @@
+// The words that an imported sheet may use: the app's own in every language, and what people type.
+import { twoDigits } from '../domain/calendar';
+import type { SlotState } from '../domain/statement';
+import { CHORES, SHIFTS, STATUSES, WEEKDAYS, type Shift } from '../domain/vocabulary';
+import type { Words } from '../i18n/words';
+import { columnsOf, type ColumnMeaning } from './table';
+
+/** Without a `shift`, a column is for the row's own shift, or else for the day. */
+export type Heading = { field: ColumnMeaning['field'] | 'shift' | 'helper'; shift?: Shift };
+export type Vocabulary = ReturnType<typeof vocabularyOf>;
+
+const HEADINGS: Record<Heading['field'], string> = {
+  date: 'date, dt, तारीख, दिनांक',
+  weekday: 'weekday, day, day of week, दिन, दिवस',
+  shift: 'shift, पाली, पाळी',
+  helper: 'name, helper, नाम, नाव, हेल्पर, मदतनीस',
+  status: 'status, attendance, present, P/A, present/absent, हाजिरी, हजेरी, उपस्थिति, उपस्थिती, स्थिति',
+  arrival: 'arrival, arrival time, time, in time, time in, समय, वेळ',
+  members: 'members, member count, सदस्य, माणसे',
+  notes: 'notes, note, remarks, remark, comments, comment, नोट, टिप्पणी, टीप, शेरा',
+  work: 'work, work done, work completed, काम',
+  food: 'food, food prepared, खाना, जेवण',
+};
+
+// "Leave", "off", "छुट्टी", X, H and 0 are left out on purpose: each may or may not cut her pay.
+const STATES: Record<SlotState, string> = {
+  PRESENT: 'P, Y, yes, came, ✓, ✔, उपस्थित',
+  ABSENT_UNPAID: 'A, N, no, ✗, ✘, unpaid, unpaid absence, unpaid leave, अनुपस्थित, गैरहजर, नागा',
+  PAID_LEAVE: 'L, PL, approved paid leave',
+  WEEKLY_OFF: 'W, WO, week off, साप्ताहिक सुट्टी, साप्ताहिक छुट्टी',
+  HOUSEHOLD_CANCELLED: 'C, canceled, रद्द',
+  NOT_MARKED: 'unmarked, N/A',
+  DAY_OFF: '',
+  NOT_EMPLOYED: '',
+};
+
+/** Case, spacing, punctuation, joiners and the dot under a Devanagari letter make no difference. */
+export const keyOf = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\s_./():"–—\u093C\u200B-\u200D\uFE0F-]/g, '');
+
+const listed = (names: string) => names.split(', ').filter(Boolean);
+
+function lookupOf<Value>(entries: (readonly [Value, string[]])[]) {
+  const values = new Map(
+    entries.flatMap(([value, names]) => names.map((name) => [keyOf(name), value] as const)),
+  );
+  return (text: string) => values.get(keyOf(text));
+}
+
+export function vocabularyOf(languages: Words[]) {
+  const inAll = (namesOf: (words: Words) => string | string[]) => languages.flatMap(namesOf);
+  const shiftNames = (shift: Shift) => [shift, ...inAll(({ t }) => t(`shift.${shift}`))];
+  const fields = Object.keys(HEADINGS) as Heading['field'][];
+  const perShift = SHIFTS.flatMap((shift) =>
+    (['status', 'arrival', 'members', 'notes', 'work', 'food'] as const).map((field) => {
+      const names = [...listed(HEADINGS[field]), ...(field === 'status' ? ['', 'shift'] : [])];
+      const pairs = shiftNames(shift).flatMap((own) =>
+        names.flatMap((name) => [own + name, name + own]),
+      );
+      return [{ field, shift }, pairs] as const;
+    }),
+  );
+  const heading = lookupOf<Heading>([
+    ...fields.map((field): [Heading, string[]] => [{ field }, listed(HEADINGS[field])]),
+    ...perShift.map(([meaning, names]): [Heading, string[]] => [meaning, names]),
+    ...languages
+      .flatMap((words) => columnsOf(words, { withDetails: true }))
+      .map(({ meta, header }): [Heading, string[]] => [meta, [header]]),
+  ]);
+  const months = Array.from({ length: 12 }, (_, index) => {
+    const month = `2000-${twoDigits(index + 1)}`;
+    const names = inAll((words) => [words.monthName(month), words.monthShort(month)]);
+    return [index + 1, index === 8 ? [...names, 'Sept'] : names] as [number, string[]];
+  });
+  return {
+    /** A hint in brackets, as in "Date (dd/mm/yyyy)", is passed over. */
+    heading: (text: string) => heading(text) ?? heading(text.split('(')[0] ?? ''),
+    state: lookupOf<SlotState>(
+      [...STATUSES, 'DAY_OFF' as const, 'NOT_EMPLOYED' as const].map((state) => [
+        state,
+        [state, ...listed(STATES[state]), ...inAll(({ t }) => t(`status.${state}`))],
+      ]),
+    ),
+    shift: lookupOf<Shift>(SHIFTS.map((shift) => [shift, shiftNames(shift)])),
+    chore: lookupOf<string>(CHORES.map((chore) => [chore, inAll(({ t }) => t(`chore.${chore}`))])),
+    weekday: lookupOf<number>(
+      WEEKDAYS.map((day) => [day, inAll((words) => [words.weekday(day), words.weekdayShort(day)])]),
+    ),
+    month: lookupOf<number>(months),
+  };
+}
