@@ -3,10 +3,13 @@ import { useWords } from '@/i18n/use-words';
 import { LANGUAGE_NAMES } from '@/i18n/words';
 import { changeSettings } from '@/ledger/commands/settings';
 import { settingsQuery } from '@/ledger/queries/settings';
+import { appVersion } from '@/platform/app-version';
 import { Choice } from '@/ui/choices';
-import { Card } from '@/ui/layout';
+import { Card, Column, layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { BackupSection } from '../backup/backup-section';
+import { RemindersSection } from '../reminders/reminders-section';
 import { useCommand } from '../shared/use-command';
 import { useLedgerQuery } from '../shared/use-ledger';
 
@@ -17,6 +20,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('home.settings')}>
       <BackupSection />
+      {settings && <RemindersSection saved={settings.reminders} />}
       <Card gap="md">
         <Choice
           label={t('settings.language')}
@@ -37,6 +41,14 @@ export function SettingsScreen() {
           onChange={(theme) => void run(changeSettings, { theme })}
         />
       </Card>
+      <Column gap="xs">
+        <Text variant="caption" tone="muted" style={layout.centredText}>
+          {t('settings.privacy')}
+        </Text>
+        <Text variant="caption" tone="muted" style={layout.centredText}>
+          {t('settings.version', { app: t('common.appName'), version: appVersion })}
+        </Text>
+      </Column>
     </Screen>
   );
 }

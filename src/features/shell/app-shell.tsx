@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { useColors } from '@/ui/theme';
 import { OverlayProvider } from '@/ui/overlays';
+import { RemindersProvider } from '../reminders/reminders-provider';
 import { Appearance } from './appearance';
 import { ScreenFailure } from './failures';
 import { LedgerProvider } from './ledger-provider';
@@ -21,7 +22,9 @@ export const AppShell = () => (
     <TodayProvider>
       <Appearance>
         <OverlayProvider>
-          <Screens />
+          <RemindersProvider>
+            <Screens />
+          </RemindersProvider>
         </OverlayProvider>
       </Appearance>
     </TodayProvider>

@@ -5,5 +5,7 @@ export const settings = {
     device: 'As on the device',
     light: 'Light',
     dark: 'Dark',
+    privacy: 'No account, ads or tracking. Your records stay on this device.',
+    version: '{{app}}, version {{version}}',
   },
 } as const;

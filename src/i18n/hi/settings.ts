@@ -7,5 +7,7 @@ export const settings: Pick<Catalogue, 'settings'> = {
     device: 'फ़ोन के मुताबिक़',
     light: 'हल्का',
     dark: 'गहरा',
+    privacy: 'न अकाउंट, न विज्ञापन, न ट्रैकिंग। आपका हिसाब इसी फ़ोन में रहता है।',
+    version: '{{app}}, वर्ज़न {{version}}',
   },
 };

@@ -7,5 +7,7 @@ export const settings: Pick<Catalogue, 'settings'> = {
     device: 'फोनप्रमाणे',
     light: 'फिकट',
     dark: 'गडद',
+    privacy: 'अकाउंट, जाहिराती, ट्रॅकिंग काही नाही. तुमच्या नोंदी याच फोनमध्ये राहतात.',
+    version: '{{app}}, आवृत्ती {{version}}',
   },
 };
