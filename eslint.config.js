@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket'];
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -33,11 +35,18 @@ module.exports = defineConfig([
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { rules: { 'no-empty': 'error' } },
   {
-    // Hermes lacks these, and tests on Node wouldn't notice. The `lib` setting catches `toSorted`.
+    // Hermes lacks these, or a release build has no permission for them, and tests on Node wouldn't
+    // notice. The `lib` setting catches `toSorted`.
     files: ['src/**'],
     ignores: ['**/*.web.ts', '**/*.test.ts', '**/*.test.tsx'],
     rules: {
-      'no-restricted-globals': ['error', 'crypto', 'document', 'window', 'navigator'],
+      'no-restricted-globals': [
+        'error',
+        {
+          globals: ['crypto', 'document', 'window', 'navigator', 'localStorage', ...NETWORK],
+          checkGlobalObject: true,
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'].map(
