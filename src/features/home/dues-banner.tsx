@@ -27,7 +27,7 @@ function PaidToday({ account: { helper, months } }: { account: Account }) {
       tint="green"
       title={t('home.paidToday', { month: monthText(month), name })}
       action={{
-        label: t('home.slip'),
+        label: t('slip.title'),
         spokenLabel: t('home.slipFor', { name }),
         onPress: () => open(helperHref(id, 'slip', { month })),
       }}

@@ -31,3 +31,17 @@ test('a write that fails is shown, and the tile goes back', async () => {
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(tile).toHaveTextContent(/Tap if came/);
 });
+
+test('last month is settled from Home, and Undo opens it again', async () => {
+  const app = await renderApp({ at: '2026-07-03T09:00:00', prepare: (home) => home.hire() });
+  const june = () => app.statement(app.prepared, '2026-06');
+
+  await fireEvent.press(await screen.findByLabelText('Settle with Cook'));
+  await fireEvent.press(await screen.findByText('Record ₹6,000 and finalise June'));
+  expect(await screen.findByText('June: Cook was paid today')).toBeOnTheScreen();
+  expect(await june()).toMatchObject({ finalised: true, balance: 0 });
+
+  await fireEvent.press(await screen.findByText('Undo'));
+  expect(await screen.findByText('June: ₹6,000 due to Cook')).toBeOnTheScreen();
+  expect(await june()).toMatchObject({ finalised: false, balance: 6000_00 });
+});

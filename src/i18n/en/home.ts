@@ -37,7 +37,6 @@ export const home = {
     plansConfirmed_other: '{{count}} planned shifts confirmed',
     evenWith: '{{name}}: dues and advances cancel out',
     paidToday: '{{month}}: {{name}} was paid today',
-    slip: 'Slip',
     slipFor: 'Slip for {{name}}',
     wentAsPlanned: 'Did these days go as planned for {{name}}?',
     notQuite: 'Change',

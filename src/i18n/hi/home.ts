@@ -39,7 +39,6 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
     plansConfirmed_other: 'तय की हुई {{count}} पालियाँ दर्ज हुईं',
     evenWith: '{{name}}: बाकी और एडवांस बराबर हैं',
     paidToday: '{{month}}: {{name}} को आज पैसे दिए',
-    slip: 'पर्ची',
     slipFor: '{{name}} की पर्ची',
     wentAsPlanned: 'क्या {{name}} के ये दिन तय के मुताबिक़ रहे?',
     notQuite: 'बदलें',

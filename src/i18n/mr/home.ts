@@ -39,7 +39,6 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
     plansConfirmed_other: 'ठरवलेल्या {{count}} पाळ्या नोंदवल्या',
     evenWith: '{{name}}: बाकी आणि उचल सारखी आहे',
     paidToday: '{{month}}: {{name}} ला आज पैसे दिले',
-    slip: 'पावती',
     slipFor: '{{name}} ची पावती',
     wentAsPlanned: '{{name}} चे हे दिवस ठरल्याप्रमाणे झाले?',
     notQuite: 'बदला',
