@@ -1,6 +1,3 @@
-// These two add hooks, so they can't wait for Settings to load them inside a test.
-import '@test/stand-ins/packages/expo-document-picker';
-import '@test/stand-ins/packages/expo-file-system';
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, Platform } from 'react-native';
