@@ -7,18 +7,20 @@ import { useWords } from '@/i18n/use-words';
 import { editProfile } from '@/ledger/commands/helpers';
 import { contractQuery } from '@/ledger/queries/contracts';
 import { Button } from '@/ui/button';
-import { FormDate, FormText } from '../shared/form-fields';
+import { FormChoice, FormDate, FormText } from '../shared/form-fields';
 import { FormScreen } from '../shared/form-screen';
 import { helperHref, open, useHelperParams } from '../shared/routes';
 import { useCommand } from '../shared/use-command';
 import { useLedgerQuery } from '../shared/use-ledger';
+import { slipLanguageField } from '../slip/slip-language';
 import { EmploymentActions } from './employment-actions';
 import { TermsHistory } from './terms-history';
 
 const schema = profileEntry.extend({ name: z.string().trim().pipe(profileEntry.shape.name) });
 
 function ProfileForm({ contract }: { contract: Contract }) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const run = useCommand();
   const { helper } = contract;
   const { id: helperId, name, joinDate, endDate, language } = helper;
@@ -45,6 +47,7 @@ function ProfileForm({ contract }: { contract: Contract }) {
         label={t('helper.lastDay')}
         min={typedJoinDate}
       />
+      <FormChoice control={control} name="language" {...slipLanguageField(words)} />
       <Button
         kind="outline"
         label={t('helper.changeTerms')}

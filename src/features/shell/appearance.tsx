@@ -1,31 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import type { Settings } from '@/domain/records';
-import type { Language } from '@/domain/vocabulary';
 import { WordsContext } from '@/i18n/use-words';
-import { bestLanguage, english, loadWords } from '@/i18n/words';
+import { bestLanguage } from '@/i18n/words';
 import { settingsQuery } from '@/ledger/queries/settings';
 import { useDeviceLanguages } from '@/platform/device-language';
 import { dressWindow } from '@/platform/window';
 import { PALETTES, SchemeContext } from '@/ui/theme';
 import { useLedgerQuery } from '../shared/use-ledger';
-
-/** Keeps the last language on screen until the next one has loaded. */
-function useLoadedWords(language: Language) {
-  const [words, setWords] = useState(language === 'en' ? english : null);
-  useEffect(() => {
-    let wanted = true;
-    void loadWords(language)
-      // A catalogue that can't be fetched must not keep anyone from their records.
-      .catch(() => english)
-      .then((loaded) => wanted && setWords(loaded));
-    return () => {
-      wanted = false;
-    };
-  }, [language]);
-  return words;
-}
+import { useLoadedWords } from '../shared/use-loaded-words';
 
 type Props = Partial<Pick<Settings, 'language' | 'theme'>> & { children: ReactNode };
 
