@@ -9,18 +9,18 @@ export const MOST_BACKUP_BYTES = 100 * 1024 * 1024;
 /** Each table's records as runs of JSON objects with commas between them. */
 export type TableTexts = [name: TableName, pages: string[]][];
 
+/** The reader takes a bare U+FFFD for damage, so one that a user typed is escaped. */
+const escaped = (json: string) => json.replaceAll('\uFFFD', '\\ufffd');
+
+/** The file's text in parts, which a browser can write without joining them into one string. */
 export function writeBackup(tables: TableTexts, settings: Settings, now: Date) {
   const head = { format: FORMAT, version: VERSION, exportedAt: now.toISOString(), settings };
   const parts = [JSON.stringify(head).slice(0, -1)];
   for (const [name, pages] of tables) {
-    parts.push(`,\n"${name}":[\n`);
-    // The reader takes a bare U+FFFD for damage, so one that a user typed is escaped.
-    pages.forEach((page, index) =>
-      parts.push(index > 0 ? ',\n' : '', page.replaceAll('\uFFFD', '\\ufffd')),
-    );
-    parts.push(']');
+    const [first = '', ...rest] = pages.map(escaped);
+    parts.push(`,\n"${name}":[\n${first}`, ...rest.map((page) => `,\n${page}`), ']');
   }
-  return [...parts, '}\n'].join('');
+  return [...parts, '}\n'];
 }
 
 /** `2026-06-24-0905`, on the device's clock. */

@@ -20,11 +20,11 @@ export const listCopies = async () => copiesAmong(await listStored());
 
 /** Null for an empty ledger, which has nothing to lose and must not push out a useful copy. */
 export async function makeCopy(read: Read, reason: CopyReason, onProgress?: OnProgress) {
-  const exported = await exportBackup(read, now, onProgress);
+  const exported = await exportBackup(read, now, (fraction) => onProgress?.(fraction / 2));
   if (exported.isEmpty) return null;
   const earlier = await listCopies();
   const name = nextCopyName(earlier, reason, exported.at);
-  await writeStored(name, exported.text);
+  await writeStored(name, exported.parts, (fraction) => onProgress?.((1 + fraction) / 2));
   // An old copy that won't go is tried again next time, and the new one stands.
   await Promise.allSettled(supersededBy(reason, earlier).map((old) => deleteStored(old.name)));
   return { ...exported, name };
@@ -34,8 +34,8 @@ export const makeSafetyCopy = (ledger: Ledger, reason: CopyReason, onProgress?: 
   makeCopy(readerOf(ledger), reason, onProgress);
 
 /** Only this install's files are pruned: the folder may hold all that is left of an earlier one. */
-async function addToFolder(folder: CopyFolder, name: string, text: string): Promise<CopyFolder> {
-  const files = [await writeInFolder(folder.uri, name, text), ...folder.files];
+async function addToFolder(folder: CopyFolder, name: string, parts: string[]): Promise<CopyFolder> {
+  const files = [await writeInFolder(folder.uri, name, parts), ...folder.files];
   files.splice(KEPT.daily).forEach(deleteFile);
   return { uri: folder.uri, name: folder.name, files };
 }
@@ -44,9 +44,9 @@ async function addToFolder(folder: CopyFolder, name: string, text: string): Prom
 export async function keepCopiesIn(ledger: Ledger, picked: Pick<CopyFolder, 'uri' | 'name'>) {
   const before = await ledger.read(copyFolderQuery);
   const folder = { ...picked, files: before?.uri === picked.uri ? before.files : [] };
-  const { text, at, isEmpty } = await exportBackup(readerOf(ledger), now);
+  const { parts, at, isEmpty } = await exportBackup(readerOf(ledger), now);
   const name = nextCopyName(await listCopies(), 'daily', at);
-  await ledger.run(setCopyFolder, isEmpty ? folder : await addToFolder(folder, name, text));
+  await ledger.run(setCopyFolder, isEmpty ? folder : await addToFolder(folder, name, parts));
 }
 
 /** Makes today's copy, unless there is one already or nothing has changed since the last. */
@@ -61,7 +61,7 @@ export async function makeDailyCopy(ledger: Ledger) {
 
   const folder = await ledger.read(copyFolderQuery);
   if (!folder) return;
-  const after = await addToFolder(folder, copy.name, copy.text).catch((error: unknown) => ({
+  const after = await addToFolder(folder, copy.name, copy.parts).catch((error: unknown) => ({
     ...folder,
     failure: error instanceof Error ? error.message : String(error),
   }));

@@ -7,7 +7,7 @@ import { readPreference } from './preferences';
 
 export type Read = Connection['read'];
 export type OnProgress = (fraction: number) => void;
-export type Exported = { text: string; at: Date; revision: number; isEmpty: boolean };
+export type Exported = { parts: string[]; at: Date; revision: number; isEmpty: boolean };
 
 export const readerOf =
   (ledger: Ledger): Read =>
@@ -44,5 +44,5 @@ export async function exportBackup(
     }
     texts.push([name, own]);
   }
-  return { text: writeBackup(texts, settings, at), at, revision, isEmpty: total === 0 };
+  return { parts: writeBackup(texts, settings, at), at, revision, isEmpty: total === 0 };
 }

@@ -23,7 +23,8 @@ export async function pickFolder(): Promise<{ uri: string; name: string } | null
 }
 
 /** Writes a file and reads it back. One that fails is removed, lest it be taken for a backup. */
-export async function writeVerified(file: File, text: string) {
+export async function writeVerified(file: File, parts: string[]) {
+  const text = parts.join('');
   try {
     await file.write(text);
     if ((await file.text()) !== text) throw new Error('The file differs from what was written');
@@ -34,9 +35,9 @@ export async function writeVerified(file: File, text: string) {
 }
 
 /** Always a new file, since overwriting one on Android can leave old bytes. Returns its address. */
-export async function writeInFolder(folderUri: string, name: string, text: string) {
+export async function writeInFolder(folderUri: string, name: string, parts: string[]) {
   const file = new Directory(folderUri).createFile(name, 'application/json');
-  await writeVerified(file, text);
+  await writeVerified(file, parts);
   return file.uri;
 }
 
@@ -46,8 +47,8 @@ export function deleteFile(uri: string) {
 }
 
 /** Saves a new file in a folder that the user picks. False if they cancel. */
-export async function saveBackupFile(name: string, text: string): Promise<boolean> {
+export async function saveBackupFile(name: string, parts: string[]): Promise<boolean> {
   const folder = await pickFolder();
-  if (folder) await writeInFolder(folder.uri, name, text);
+  if (folder) await writeInFolder(folder.uri, name, parts);
   return folder !== null;
 }

@@ -1,5 +1,5 @@
 import type * as Native from './backup-file';
-import { shareText } from './share';
+import { download } from './share.web';
 
 export const canShare: typeof Native.canShare = false;
 export const canKeepFolder: typeof Native.canKeepFolder = false;
@@ -12,7 +12,7 @@ export const writeInFolder: typeof Native.writeInFolder = noFolders;
 export const deleteFile: typeof Native.deleteFile = noFolders;
 
 /** A page can't read a download back; the browser reports one that fails. */
-export const saveBackupFile: typeof Native.saveBackupFile = async (name, text) => {
-  await shareText({ name, text, mimeType: 'application/json' });
+export const saveBackupFile: typeof Native.saveBackupFile = async (name, parts) => {
+  download(name, new Blob(parts, { type: 'application/json' }));
   return true;
 };

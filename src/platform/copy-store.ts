@@ -14,9 +14,14 @@ export const listStored = async () =>
 export const readStored = (name: string) => new File(folder(), name).text();
 
 /** The file gets into the folder only once it has been read back whole. */
-export async function writeStored(name: string, text: string) {
+export async function writeStored(
+  name: string,
+  parts: string[],
+  onProgress?: (fraction: number) => void,
+) {
   const draft = new File(Paths.cache, name);
-  await writeVerified(draft, text);
+  await writeVerified(draft, parts);
+  onProgress?.(1);
   folder().create({ intermediates: true, idempotent: true });
   await draft.move(new File(folder(), name));
 }

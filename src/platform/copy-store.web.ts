@@ -17,12 +17,32 @@ export const listStored: typeof Native.listStored = async () => {
 
 export const readStored: typeof Native.readStored = async (name) => (await fileNamed(name)).text();
 
-export const writeStored: typeof Native.writeStored = async (name, text) => {
+/** Writes and reads back a part at a time, so that a large copy never holds the page's thread. */
+async function writeVerified(handle: FileSystemFileHandle, parts: string[], onPart: () => void) {
+  const writable = await handle.createWritable();
+  const sizes = [];
+  for (const part of parts) {
+    const bytes = new TextEncoder().encode(part);
+    sizes.push(bytes.length);
+    await writable.write(bytes);
+    onPart();
+  }
+  await writable.close();
+
+  const file = await handle.getFile();
+  let start = 0;
+  for (const [index, size] of sizes.entries()) {
+    const text = await file.slice(start, (start += size)).text();
+    if (text !== parts[index]) throw new Error('The file differs from what was written');
+    onPart();
+  }
+}
+
+export const writeStored: typeof Native.writeStored = async (name, parts, onProgress) => {
+  let done = 0;
   const handle = await (await folder()).getFileHandle(name, { create: true });
   try {
-    await new Blob([text]).stream().pipeTo(await handle.createWritable());
-    if ((await readStored(name)) !== text)
-      throw new Error('The file differs from what was written');
+    await writeVerified(handle, parts, () => onProgress?.(++done / parts.length / 2));
   } catch (error) {
     await Promise.allSettled([deleteStored(name)]);
     throw error;

@@ -1,5 +1,6 @@
 // Rows go to SQLite as one JSON parameter. Any number of them then takes one statement, whose text
-// never varies, and the limit on bound variables doesn't apply.
+// never varies, and the limit on bound variables doesn't apply. `jsonb_each` parses it once, where
+// `json_each` would parse each row again.
 import { getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Records, TableName } from '../domain/records';
 import type { Db } from './connection';
@@ -32,7 +33,7 @@ export async function putRows<Name extends TableName>(db: Db, name: Name, rows: 
   await db.run(sql`
     insert into ${tables[name]} (${sql.raw(columns.join())})
     select ${sql.raw(keys.map((key) => `value ->> '${key}'`).join())}
-    from json_each(${JSON.stringify(rows)}) where true
+    from jsonb_each(${JSON.stringify(rows)}) where true
     on conflict (id) do update
     set ${sql.raw(
       columns

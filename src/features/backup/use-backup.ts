@@ -14,7 +14,8 @@ export function useBackup() {
   const { t } = useWords();
   const [progress, setProgress] = useState<number | null>(null);
 
-  async function send(name: string, text: string) {
+  async function send(name: string, parts: string[]) {
+    const text = parts.join('');
     await (await loadWork()).shareText({ name, text, mimeType: BACKUP_TYPE });
     // The share sheet reports the same whether the file was sent or not.
     return confirm({
@@ -27,9 +28,13 @@ export function useBackup() {
 
   async function make(how: 'save' | 'share') {
     const work = await loadWork();
-    const { text, at, revision } = await work.exportBackup(work.readerOf(ledger), now, setProgress);
+    const { parts, at, revision } = await work.exportBackup(
+      work.readerOf(ledger),
+      now,
+      setProgress,
+    );
     const name = backupNameAt(at);
-    if (!(await (how === 'save' ? work.saveBackupFile : send)(name, text))) return;
+    if (!(await (how === 'save' ? work.saveBackupFile : send)(name, parts))) return;
     await ledger.run(work.noteBackup, { at, revision });
     if (how === 'save') toast({ message: t('backup.saved', { name }) });
   }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Backup } from '../../documents/backup-format';
 import { sumOf } from '../../domain/lists';
 import { putRows, TABLE_NAMES } from '../../storage/rows';
@@ -17,9 +18,18 @@ type Restoring = Backup & {
 /** Replaces every record with those of a backup that `readBackup` has accepted. */
 export const restore: Command<Restoring> = async (context, { savedAt, onProgress, ...backup }) => {
   const { db } = context;
-  for (const name of [...TABLE_NAMES].reverse()) await db.delete(tables[name]);
-  const total = sumOf(TABLE_NAMES, (name) => backup[name].length);
+  const oldMarks = await db.$count(tables.attendance);
+  const total = oldMarks + sumOf(TABLE_NAMES, (name) => backup[name].length);
   let done = 0;
+  // Marks are nearly all of a large ledger, so they go in batches that the progress can follow.
+  while (done < oldMarks) {
+    await db
+      .delete(tables.attendance)
+      .where(sql`rowid in (select rowid from attendance limit ${ROWS_PER_STATEMENT})`);
+    done = Math.min(oldMarks, done + ROWS_PER_STATEMENT);
+    onProgress?.(done / total);
+  }
+  for (const name of [...TABLE_NAMES].reverse()) await db.delete(tables[name]);
   for (const name of TABLE_NAMES) {
     for (let start = 0; start < backup[name].length; start += ROWS_PER_STATEMENT) {
       const rows = backup[name].slice(start, start + ROWS_PER_STATEMENT);
