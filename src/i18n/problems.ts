@@ -58,7 +58,9 @@ export function causeOf(error: unknown): string {
 export function failureText(words: Words, error: unknown) {
   if (error instanceof Refusal) return refusalText(words, error.reason);
   const cause = causeOf(error);
-  return /disk is full|quota/i.test(cause)
-    ? words.t('failures.diskFull')
-    : words.t('failures.notSaved', { cause });
+  if (/disk is full|quota/i.test(cause)) return words.t('failures.diskFull');
+  // In a browser, SQLite reports a full quota as it does any other failed write.
+  return words.t(/I\/O error/.test(cause) ? 'failures.writeFailed' : 'failures.notSaved', {
+    cause,
+  });
 }

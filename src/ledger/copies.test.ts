@@ -131,7 +131,7 @@ describe('Home’s offer of a backup', () => {
   const pay = (app, amountPaise) =>
     app.run(savePayment, {
       ...{ helperId: app.cook, date: '2026-06-01', amountPaise, method: 'CASH' },
-      ...{ type: 'SALARY', periodMonth: '2026-06', note: null, instalmentPaise: null },
+      ...{ type: 'SALARY', month: '2026-06' },
     });
 
   test('comes after the first payment only, and after each finalised month', async () => {

@@ -3,6 +3,7 @@ import { answerOffer } from '@/ledger/commands/backup-status';
 import { backupOfferQuery } from '@/ledger/queries/backup-status';
 import { canShare } from '@/platform/backup-file';
 import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
 import { Banner } from '@/ui/notices';
 import { useCommand } from '../shared/use-command';
 import { useLedgerQuery } from '../shared/use-ledger';
@@ -22,17 +23,19 @@ export function BackupOffer() {
       tint="blue"
       title={t(`backup.offer.${reason}`)}
       detail={t('backup.hint')}
-      action={
-        canShare
-          ? { label: t('backup.share'), onPress: share }
-          : { label: t('backup.save'), onPress: save }
-      }
     >
-      <Button
-        kind="text"
-        label={t('backup.offer.later')}
-        onPress={() => void run(answerOffer, undefined)}
-      />
+      <Row wrap style={layout.shrink}>
+        <Button
+          kind="text"
+          label={t('backup.offer.later')}
+          onPress={() => void run(answerOffer, undefined)}
+        />
+        <Button
+          kind="text"
+          label={t(canShare ? 'backup.share' : 'backup.save')}
+          onPress={canShare ? share : save}
+        />
+      </Row>
     </Banner>
   );
 }

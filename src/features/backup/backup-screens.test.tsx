@@ -89,7 +89,7 @@ test('a restore says what it would lose, and is undone from its copy', async () 
   const before = await recordsOf(app);
   pickerControl.picked = HOUSEHOLD;
   await press('Restore from a file');
-  await see(/^Helpers: 1/);
+  await see(/^Helpers:\s1/);
   await press('Replace all data');
   await see('Backup restored');
   expect(await namesIn(app)).toContain('Cook');

@@ -25,14 +25,14 @@ function Contents({ title, summary: { helpers, range } }: { title: string; summa
 
 function Preview({ summary, onDevice, newer }: Ready) {
   const { t } = useWords();
-  const lines = newer.map(({ table, count }) => `${t(`backup.tables.${table}`)}: ${count}`);
+  const lines = newer.map(({ table, count }) => `${t(`backup.tables.${table}`)}:\u00A0${count}`);
   return (
     <Column gap="md" testID="restore-summary">
       <Contents title={t('backup.inFile')} summary={summary} />
       {onDevice.helpers > 0 && (
         <>
           <Contents title={t('backup.onDevice')} summary={onDevice} />
-          {lines.length > 0 && <Banner title={t('backup.newer')} detail={lines.join('\n')} />}
+          {lines.length > 0 && <Banner title={t('backup.newer')} detail={lines.join(' · ')} />}
           <Text tone="muted">{t('backup.warning')}</Text>
         </>
       )}

@@ -86,6 +86,8 @@ export const problems = {
   failures: {
     notSaved: 'Not saved, and nothing has changed. Try again. ({{cause}})',
     diskFull: 'Not saved: the device’s storage is full. Free some space and try again.',
+    writeFailed:
+      'Not saved, and nothing has changed. The device’s storage may be full. ({{cause}})',
     wontOpen: {
       title: 'The ledger won’t open',
       message:

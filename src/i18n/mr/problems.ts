@@ -85,6 +85,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
   failures: {
     notSaved: 'सेव्ह झाले नाही, आणि काहीही बदलले नाही. पुन्हा प्रयत्न करा. ({{cause}})',
     diskFull: 'सेव्ह झाले नाही: फोनमधली जागा भरली आहे. थोडी जागा मोकळी करून पुन्हा प्रयत्न करा.',
+    writeFailed: 'जतन झाले नाही, आणि काहीही बदलले नाही. डिव्हाइसचे स्टोरेज भरले असावे. ({{cause}})',
     wontOpen: {
       title: 'हिशोब उघडत नाही',
       message:
