@@ -14,6 +14,9 @@ import { SlipText } from './slip-text';
 
 type LineProps = SlipLine & { format?: typeof rupees; strong?: boolean; testID?: string };
 
+/** A word joiner keeps `15–20` on one line. */
+const withWholeRanges = (text: string) => text.replaceAll('–', '–\u2060');
+
 function Line({ label, paise, notes, status, format = rupeesExact, strong, testID }: LineProps) {
   const { t } = useWords();
   const variant = strong ? 'heading' : 'body';
@@ -22,7 +25,7 @@ function Line({ label, paise, notes, status, format = rupeesExact, strong, testI
       <Row wrap style={styles.line}>
         {status && <StatusMark state={status} style={styles.swatch} />}
         <SlipText variant={variant} style={styles.label}>
-          {label}
+          {withWholeRanges(label)}
         </SlipText>
         <SlipText variant={variant} testID={testID} style={styles.value}>
           {status && paise === 0 ? t('slip.notCut') : format(paise)}

@@ -82,7 +82,7 @@ export function YearScreen() {
   const stepTo = (to: number) => () => router.setParams({ year: String(to) });
   return (
     <Screen
-      title={String(report.year)}
+      title={String(year)}
       subtitle={helper?.name ?? t('year.household')}
       scrolls={false}
       actions={
