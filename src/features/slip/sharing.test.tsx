@@ -4,6 +4,16 @@ import { renderApp } from '@test/render-app';
 import { sharingControl } from '@test/stand-ins/packages/expo-sharing';
 import { viewShotControl } from '@test/stand-ins/packages/react-native-view-shot';
 
+// The "PDF" is the page that it would be printed from.
+jest.mock('expo-print', () => ({
+  async printToFileAsync({ html }) {
+    const { File, Paths } = jest.requireActual('expo-file-system');
+    const file = new File(Paths.cache, 'printed.pdf');
+    await file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  },
+}));
+
 async function paidForJune(home) {
   const id = await home.hire({ language: 'mr' });
   await settleOn(home, '2026-07-03', id, '2026-06');
@@ -26,4 +36,15 @@ test('the slip goes to the share sheet as one PNG, after a failure has been show
   expect(bytes.toString('latin1', 0, 4)).toBe('\x89PNG');
   expect(viewShotControl.captured).toEqual(['slip']);
   expect(screen.queryByText(/wasn’t shared/)).toBeNull();
+});
+
+test('the year’s payments go to the share sheet as a PDF', async () => {
+  await openPaid((id) => `/year?helper=${id}&year=2026`);
+  await fireEvent.press(await screen.findByText('PDF of payments'));
+  await waitFor(() => expect(sharingControl.shared).toHaveLength(1));
+  expect(sharingControl.shared[0]).toMatchObject({
+    name: 'Cook-Payments-in-2026.pdf',
+    mimeType: 'application/pdf',
+    text: expect.stringContaining('I received the payments listed here, ₹6,000.00 in all.'),
+  });
 });
