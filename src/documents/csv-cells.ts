@@ -1,9 +1,8 @@
 // The values of an imported row's cells.
 import { twoDigits, type Day } from '../domain/calendar';
-import { withLatinDigits } from '../domain/money';
-import { LIMITS, SHIFTS, type Shift, type Status } from '../domain/vocabulary';
+import { LIMITS, type Shift, type Status } from '../domain/vocabulary';
 import type { SheetRow } from './csv-sheet';
-import { keyOf, type Vocabulary } from './csv-vocabulary';
+import { keyOf, plainDigits, type Vocabulary } from './csv-vocabulary';
 import { splitShifts, tidy } from './shift-text';
 
 /** Something left out of an import. Each code is a key of `importing.skips`. */
@@ -32,7 +31,7 @@ export type Entry = { row: number; date: Day; shift?: Shift } & Value;
 const TIME = /^(\d{1,2})(?:(?::|(?<!^0+)\.)([0-5]\d)(?::[0-5]\d)?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
 
 function timeOf(text: string) {
-  const [, hours, minutes, half] = TIME.exec(withLatinDigits(text)) ?? [];
+  const [, hours, minutes, half] = TIME.exec(plainDigits(text)) ?? [];
   const hour = Number(hours);
   if (hours === undefined || !(minutes ?? half) || hour > (half ? 12 : 23)) return null;
   const at = (on: number) => `${twoDigits(on)}:${minutes ?? '00'}`;
@@ -50,13 +49,20 @@ function workOf(list: string, vocabulary: Vocabulary) {
 
 function textsOf(cell: string, shift: Shift | undefined): { shift?: Shift; text: string }[] {
   if (shift) return [{ shift, text: cell }];
-  const texts = splitShifts(cell);
-  const labelled = SHIFTS.filter((one) => texts[one] !== '');
-  if (labelled.length === 0) return texts.unlabelled ? [{ text: texts.unlabelled }] : [];
-  return labelled.map((one, index) => ({
-    shift: one,
-    text: index === 0 ? `${texts.unlabelled}\n${texts[one]}`.trim() : texts[one],
-  }));
+  const { unlabelled, AM, PM } = splitShifts(cell);
+  const parts: { shift?: Shift; text: string }[] =
+    AM + PM === ''
+      ? [{ text: unlabelled }]
+      : [
+          { shift: 'AM', text: `${unlabelled}\n${AM}`.trim() },
+          { shift: 'PM', text: PM },
+        ];
+  return parts.filter(({ text }) => text !== '');
+}
+
+function membersOf(text: string) {
+  const count = Number(plainDigits(text).replace(/,0{1,2}$/, ''));
+  return Number.isInteger(count) && count >= 1 && count <= LIMITS.members ? count : null;
 }
 
 /** A status or shift that can't be read costs the whole row; any other cell costs only itself. */
@@ -85,8 +91,8 @@ export function entriesOf({ row, cells }: SheetRow, date: Day, vocabulary: Vocab
       if (time) add({ field: 'arrivalTime', ...time });
       else skips.push({ row, code: 'badTime', text });
     } else if (field === 'members') {
-      const count = Number(/^\d+(?=([.,]0{1,2})?$)/.exec(withLatinDigits(text))?.[0]);
-      if (count >= 1 && count <= LIMITS.members) add({ field: 'memberCount', value: count });
+      const count = membersOf(text);
+      if (count) add({ field: 'memberCount', value: count });
       else skips.push({ row, code: 'badMembers', text });
     } else if (field === 'notes' || field === 'food' || field === 'work') {
       for (const part of textsOf(text, shift)) {

@@ -8,8 +8,7 @@ import {
   weekdayOf,
   type Day,
 } from '../domain/calendar';
-import { withLatinDigits } from '../domain/money';
-import type { Vocabulary } from './csv-vocabulary';
+import { plainDigits, type Vocabulary } from './csv-vocabulary';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -18,7 +17,6 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export type Readings = Record<DateOrder, Day | null>;
 export type DatedRow = Readings & { row: number; text: string; weekday?: number };
 
-const LONGEST_DATE = 60;
 /** The day from which spreadsheets count, when a date has lost its format. */
 const SERIAL_ZERO = '1899-12-30';
 /** A time in another zone may be another day here, so only midnight may carry one. */
@@ -33,8 +31,8 @@ function dayOf(year = '', month: string | number = '', day = '') {
 }
 
 export function readDate(cell: string, vocabulary: Vocabulary): Readings {
-  if (cell.length > LONGEST_DATE) return either(null);
-  const text = withLatinDigits(cell).toLowerCase().replace(TIME, '');
+  if (isDay(cell)) return either(cell);
+  const text = plainDigits(cell).toLowerCase().replace(TIME, '');
   if (/^[3-7]\d{4}(\.0+)?$/.test(text)) return either(addDays(SERIAL_ZERO, Number(text)));
   if (/^20\d{6}$/.test(text))
     return either(dayOf(text.slice(0, 4), text.slice(4, 6), text.slice(6)));

@@ -4,7 +4,14 @@ import type { Heading, Vocabulary } from './csv-vocabulary';
 
 /** Why nothing can be read from a file. Each code is a key of `importing.problems`. */
 export type FileProblem = {
-  code: 'notCsv' | 'noHeader' | 'columnTwice' | 'openQuote' | 'severalHelpers' | 'mixedDates';
+  code:
+    | 'notCsv'
+    | 'noHeader'
+    | 'tooManyRows'
+    | 'columnTwice'
+    | 'openQuote'
+    | 'severalHelpers'
+    | 'mixedDates';
   row?: number;
   text?: string;
 };
@@ -16,28 +23,40 @@ export type SheetRow = { row: number; cells: Cell[]; surplus?: string };
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far into the file the headings are looked for, in characters. */
 const HEADINGS_WITHIN = 20_000;
+/** More than 10 MB of real rows can hold, and few enough to keep in a phone's memory. */
+const MOST_ROWS = 250_000;
 
-type Header = { names: string[]; headings: (Heading | undefined)[]; dateAt: number };
+type Header = {
+  names: string[];
+  /** Undefined for a column that isn't read. */
+  headings: (Heading | undefined)[];
+  dateAt: number;
+  /** A second column of dates or statuses. Reading either could be wrong. */
+  repeated?: string;
+};
 
 function headerOf(names: string[], vocabulary: Vocabulary): Header | null {
   const all = names.map(vocabulary.heading);
   const dateAt = all.findIndex((heading) => heading?.field === 'date');
   const statuses = all.filter((heading) => heading?.field === 'status');
   if (dateAt < 0 || statuses.length === 0) return null;
-  // Beside the shifts' own columns, a plain "Status" is a summary of them.
-  const isSummary = (heading?: Heading) =>
-    heading?.field === 'status' && !heading.shift && statuses.some((other) => other?.shift);
-  return { names, dateAt, headings: all.map((one) => (isSummary(one) ? undefined : one)) };
-}
 
-function repeatedIn({ names, headings }: Header) {
-  const seen = new Set<string>();
-  return names.find((_, index) => {
-    const heading = headings[index];
-    if (!heading || heading.field === 'weekday') return false;
+  const isByShift = statuses.some((heading) => heading?.shift);
+  const chosen = new Map<string, number>();
+  let repeated: string | undefined;
+  all.forEach((heading, index) => {
+    // Beside the shifts' own columns, a plain "Status" is a summary of them.
+    if (!heading || (isByShift && heading.field === 'status' && !heading.shift)) return;
     const key = heading.field + (heading.shift ?? '');
-    return seen.has(key) || !seen.add(key);
+    const rival = all[chosen.get(key) ?? -1];
+    if (rival && (heading.field === 'date' || heading.field === 'status'))
+      repeated ??= names[index];
+    // "Notes" is read in preference to "Remarks".
+    if (!rival || (heading.isExported && !rival.isExported)) chosen.set(key, index);
   });
+  const read = new Set(chosen.values());
+  const headings = all.map((heading, index) => (read.has(index) ? heading : undefined));
+  return { names, headings, dateAt, repeated };
 }
 
 /** Papa's own guess goes by the first rows, which a title above the headings leads astray. */
@@ -97,16 +116,18 @@ export function readSheet(
     newline: '\n',
     step({ data, errors }, parser) {
       row++;
+      if (errors.length === 0 && data.every((cell) => cell === '')) return;
       const mayBeHeader =
         !header || vocabulary.heading(data[header.dateAt] ?? '')?.field === 'date';
       const next = mayBeHeader && headerOf(data, vocabulary);
-      const repeated = next ? repeatedIn(next) : undefined;
+      const repeated = next ? next.repeated : undefined;
       if (errors.length > 0) problem = { code: 'openQuote', row };
       else if (repeated !== undefined) problem = { code: 'columnTwice', row, text: repeated };
       else if (next) header = next;
       else if (header) {
         const read = rowOf(row, data, header, delimiter, unread);
         if (read.cells.length > 0) rows.push(read);
+        if (rows.length > MOST_ROWS) problem = { code: 'tooManyRows' };
       }
       if (problem) parser.abort();
     },

@@ -1,12 +1,18 @@
 // The words that an imported sheet may use: the app's own in every language, and what people type.
 import { twoDigits } from '../domain/calendar';
+import { withLatinDigits } from '../domain/money';
 import type { SlotState } from '../domain/statement';
 import { CHORES, SHIFTS, STATUSES, WEEKDAYS, type Shift } from '../domain/vocabulary';
 import type { Words } from '../i18n/words';
 import { columnsOf, type ColumnMeaning } from './table';
 
-/** Without a `shift`, a column is for the row's own shift, or else for the day. */
-export type Heading = { field: ColumnMeaning['field'] | 'shift' | 'helper'; shift?: Shift };
+export type Heading = {
+  field: ColumnMeaning['field'] | 'shift' | 'helper';
+  /** Without one, a column is for the row's own shift, or else for the day. */
+  shift?: Shift;
+  /** Whether it is worded as in the app's own files. */
+  isExported?: boolean;
+};
 export type Vocabulary = ReturnType<typeof vocabularyOf>;
 
 const HEADINGS: Record<Heading['field'], string> = {
@@ -34,12 +40,20 @@ const STATES: Record<SlotState, string> = {
   NOT_EMPLOYED: '',
 };
 
+/** Longer than any word known here. Normalising a long run of accents takes quadratic time. */
+const LONGEST_KEY = 100;
+
 /** Case, spacing, punctuation, joiners and the dot under a Devanagari letter make no difference. */
 export const keyOf = (text: string) =>
   text
+    .slice(0, LONGEST_KEY)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\s_./():"–—\u093C\u200B-\u200D\uFE0F-]/g, '');
+
+/** A date, time or number with the digits 0–9 and ordinary spaces, or '' if it is far too long. */
+export const plainDigits = (text: string) =>
+  text.length > LONGEST_KEY ? '' : withLatinDigits(text.normalize('NFKC'));
 
 const listed = (names: string) => names.split(', ').filter(Boolean);
 
@@ -47,7 +61,12 @@ function lookupOf<Value>(entries: (readonly [Value, string[]])[]) {
   const values = new Map(
     entries.flatMap(([value, names]) => names.map((name) => [keyOf(name), value] as const)),
   );
-  return (text: string) => values.get(keyOf(text));
+  // A sheet repeats the same few words in every row.
+  const seen = new Map<string, Value | undefined>();
+  return (text: string) => {
+    if (!seen.has(text)) seen.set(text, values.get(keyOf(text.trim())));
+    return seen.get(text);
+  };
 }
 
 export function vocabularyOf(languages: Words[]) {
@@ -68,7 +87,7 @@ export function vocabularyOf(languages: Words[]) {
     ...perShift.map(([meaning, names]): [Heading, string[]] => [meaning, names]),
     ...languages
       .flatMap((words) => columnsOf(words, { withDetails: true }))
-      .map(({ meta, header }): [Heading, string[]] => [meta, [header]]),
+      .map(({ meta, header }): [Heading, string[]] => [{ ...meta, isExported: true }, [header]]),
   ]);
   const months = Array.from({ length: 12 }, (_, index) => {
     const month = `2000-${twoDigits(index + 1)}`;

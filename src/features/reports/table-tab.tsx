@@ -18,10 +18,10 @@ const features = tableFeatures({ columnMeta: metaHelper<ColumnMeaning>() });
 
 /** At the usual size of text. */
 const WIDTHS: Partial<Record<ColumnMeaning['field'], number>> = {
-  date: 54,
-  weekday: 76,
-  status: 120,
-  arrival: 88,
+  date: 50,
+  weekday: 68,
+  status: 116,
+  arrival: 82,
   notes: 260,
 };
 

@@ -1,3 +1,5 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share-2';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { balanceLineOf, breakdownOf, countsOf } from '@/documents/breakdown';
@@ -83,13 +85,17 @@ function Actions({ statement }: Props) {
             onPress={() => void run(reopenMonth, target)}
           />
         )}
+      </Row>
+      <Row wrap style={styles.actions}>
         <Button
           kind="text"
+          icon={FileText}
           label={t('reports.link')}
           onPress={() => open(hrefOf('/reports', { helper: helper.id, month }))}
         />
         <Button
           kind="text"
+          icon={Share}
           label={t('reports.shareSlip')}
           onPress={() => open(helperHref(helper.id, 'slip', { month }))}
         />

@@ -40,6 +40,7 @@ export const importing = {
         'Row {{row}} is for someone else, “{{text}}”. Import one helper’s rows at a time.',
       mixedDates:
         '“{{text}}” in row {{row}} has the month first, but other dates have the day first. Write them all one way.',
+      tooManyRows: 'This file has over 2,50,000 rows. Split it into smaller files.',
     },
     skips: {
       noDate: 'There is no date.',
