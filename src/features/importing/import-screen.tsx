@@ -10,6 +10,7 @@ import { contractQuery } from '@/ledger/queries/contracts';
 import { booksQuery } from '@/ledger/queries/statements';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choices';
+import { layout, Row } from '@/ui/layout';
 import { Banner } from '@/ui/notices';
 import { useOverlays } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
@@ -63,33 +64,38 @@ export function ImportScreen() {
   const plan = book && reading?.order && planImport(book, entries, today, words.language);
   const count = plan && !isReading ? plan.shifts.length : 0;
   const doubt = reading?.doubt;
-  const pickLabel = t(picked || problem ? 'importing.pickAnother' : 'importing.pick');
+  const pickButton = (
+    <Button
+      testID="import-pick"
+      kind={reading ? 'text' : 'primary'}
+      label={t(`importing.${isReading ? 'reading' : picked || problem ? 'pickAnother' : 'pick'}`)}
+      disabled={saving}
+      onPress={pick}
+    />
+  );
+  const importButton = count > 0 && (
+    <Button
+      testID="import-confirm"
+      label={saving ? t('importing.saving') : t('importing.confirm', { count })}
+      onPress={() => void save(entries)}
+    />
+  );
 
   return (
     <Screen
       title={t('importing.title')}
       subtitle={contract?.helper.name}
       leave="close"
-      footer={
-        <>
-          {count > 0 && (
-            <Button
-              testID="import-confirm"
-              label={saving ? t('importing.saving') : t('importing.confirm', { count })}
-              onPress={() => void save(entries)}
-            />
-          )}
-          <Button
-            testID="import-pick"
-            kind={count > 0 || doubt ? 'text' : 'primary'}
-            label={isReading ? t('importing.reading') : pickLabel}
-            disabled={saving}
-            onPress={pick}
-          />
-        </>
-      }
+      footer={reading ? importButton : pickButton}
     >
-      {picked && <Text variant="label">{picked.name}</Text>}
+      {picked && (
+        <Row wrap gap="xs" style={layout.spread}>
+          <Text variant="label" style={layout.shrink}>
+            {picked.name}
+          </Text>
+          {reading && pickButton}
+        </Row>
+      )}
       {problem && (
         <View role="alert">
           <Banner

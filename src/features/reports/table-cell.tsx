@@ -76,9 +76,9 @@ export function TableCell({ day, meaning, heading, value, onEdit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: SPACE.sm },
+  padded: { paddingLeft: SPACE.sm },
   today: { textDecorationLine: 'underline' },
-  target: { flexGrow: 1, paddingHorizontal: SPACE.sm, paddingVertical: 2 },
+  target: { flexGrow: 1, paddingLeft: SPACE.sm, paddingRight: 2, paddingVertical: 2 },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
   mark: { width: 22, height: 22, borderRadius: 6 },
 });

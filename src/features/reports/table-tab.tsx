@@ -18,10 +18,10 @@ const features = tableFeatures({ columnMeta: metaHelper<ColumnMeaning>() });
 
 /** At the usual size of text. */
 const WIDTHS: Partial<Record<ColumnMeaning['field'], number>> = {
-  date: 50,
-  weekday: 68,
-  status: 116,
-  arrival: 82,
+  date: 48,
+  weekday: 66,
+  status: 112,
+  arrival: 78,
   notes: 260,
 };
 

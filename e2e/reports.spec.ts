@@ -1,0 +1,123 @@
+import { readFileSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import Papa from 'papaparse';
+import { amount, button, choose, openAt, openTab, tap, type } from './support/app';
+
+const COOK = 'b8a1abcd-1a69-46c7-8da4-f9fc3c6da5d7';
+
+async function pick(page, testID, file) {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByTestId(testID).click();
+  await (await choosing).setFiles(file);
+}
+
+async function openRestored(page, url) {
+  await openAt(page, '2026-07-03T09:00:00', '/settings');
+  await pick(page, 'restore-pick', 'test/fixtures/backups/good/household.json');
+  await page.getByTestId('restore-confirm').click();
+  await expect(page.getByTestId('restore-done')).toBeVisible();
+  await page.goto(url);
+}
+
+async function exportCsv(page) {
+  const downloading = page.waitForEvent('download');
+  await page.getByTestId('export-csv').click();
+  return downloading;
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
+    [],
+  );
+}
+
+test('acceptance check 8: the CSV keeps Marathi notes, with one row a day', async ({ page }) => {
+  await openRestored(page, `/helpers/${COOK}/salary?month=2026-06`);
+  await tap(page, 'PDF or CSV');
+  await expect(page).toHaveURL(`/reports?helper=${COOK}&month=2026-06`);
+  const download = await exportCsv(page);
+  expect(download.suggestedFilename()).toBe('Cook-2026-06-Attendance.csv');
+  const bytes = readFileSync(await download.path());
+  expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  const { data } = Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true });
+  expect(data).toHaveLength(30);
+  expect(data[0]).toEqual({
+    Date: '2026-06-01',
+    Weekday: 'Mon',
+    'AM status': 'Present',
+    'AM arrival': '07:45',
+    'PM status': 'Present',
+    'PM arrival': '',
+    Notes: 'AM: आज उशीर झाला\nPM: दाल, "तड़का"\nकल छुट्टी 🙏',
+  });
+  await expectAccessible(page);
+});
+
+test('the statement goes to the print dialog, with users’ text as text', async ({ page }) => {
+  await openRestored(page, '/reports?month=2026-06');
+  await choose(page, 'सफाई <b>& "ताई"');
+  await expect(page.getByText('₹1,750.00')).toBeVisible();
+  // A headless browser has no print dialog, so this notes what it would have been given.
+  await page.addInitScript(() => {
+    window.print = () =>
+      (window.top.printed = [window.top.document.title, document.body.innerText]);
+  });
+  await page.getByTestId('export-pdf').click();
+  const [name, text] = await (await page.waitForFunction(() => window.printed)).jsonValue();
+  expect(name).toBe('सफाई-b-ताई-2026-06-Salary-statement');
+  for (const part of ['सफाई <b>& "ताई"', 'Windows <i>& fans', 'DRAFT', '₹1,750.00']) {
+    expect(text).toContain(part);
+  }
+  await expect(page).not.toHaveTitle(name);
+});
+
+test('the table keeps the date in view, and a cell edits its shift', async ({ page }) => {
+  await openRestored(page, `/helpers/${COOK}/table?month=2026-06`);
+  await expect(page.getByRole('row')).toHaveCount(31);
+  await expectAccessible(page);
+  await tap(page, '25 June, evening, not marked');
+  await choose(page, 'Evening: Absent');
+  await expect(button(page, '25 June, evening, absent')).toBeVisible();
+
+  const note = button(page, 'Notes, 2 June: AM: =1+1');
+  await note.evaluate((cell) => cell.scrollIntoView({ block: 'center', inline: 'end' }));
+  await expect(page.getByRole('columnheader', { name: 'AM status' })).not.toBeInViewport();
+  await expect(page.getByRole('rowheader', { name: '2', exact: true })).toBeInViewport({
+    ratio: 1,
+  });
+  await note.click();
+  await type(page, 'Notes', 'उशीर');
+  await tap(page, 'Save');
+  await expect(button(page, 'Notes, 2 June: AM: उशीर')).toBeVisible();
+  await openTab(page, 'Salary');
+  await expect(amount(page, 'deduction')).toHaveText('−₹346.15');
+});
+
+test('an export imports as no change, and a typed sheet is previewed, saved and undone', async ({
+  page,
+}) => {
+  await openRestored(page, `/reports?helper=${COOK}&month=2026-06`);
+  const exported = await (await exportCsv(page)).path();
+  await tap(page, /^Import attendance/);
+  await pick(page, 'import-pick', exported);
+  await expect(page.getByText('This file changes nothing')).toBeVisible();
+  await expect(page.getByTestId('import-unchanged')).toHaveText('10');
+  await expect(page.getByTestId('import-skipped')).toHaveText('0');
+
+  const typed = 'Date;Morning;Evening\n10/6/26;P;\n15/6/26;A;खाडा\n16/6/26;half;P\n';
+  await pick(page, 'import-pick', {
+    name: 'june.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(typed),
+  });
+  await expect(page.getByText('Row 2 · 10 June 2026, morning')).toBeVisible();
+  await expect(page.getByText('Absent → Present')).toBeVisible();
+  await expect(page.getByText('“half” isn’t a status')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Import 3 shifts');
+  await expect(page.getByText('₹5,653.85')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(page.getByText('₹5,769.23')).toBeVisible();
+});
