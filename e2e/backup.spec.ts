@@ -141,6 +141,22 @@ test('closing the page in the middle of a restore’s writes leaves the old data
   expect(await recordsOn(reopened)).toEqual(before);
 });
 
+test('closing the sheet stops a restore that is under way', async ({ page }) => {
+  const before = await openWith(page, FULL);
+  await pickFile(page, largeBackup({ helpers: 4, days: 2000 }));
+  await expect(page.getByTestId('restore-confirm')).toBeVisible();
+  // From inside the page, so that the tap lands mid-restore however fast the machine is.
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      const bar = document.querySelector('[role=progressbar][aria-label="Restoring…"]');
+      if (bar?.ariaValueNow > 20) document.querySelector('[aria-label=Close]').click();
+    }).observe(document.body, { subtree: true, attributes: true }),
+  );
+  await page.getByTestId('restore-confirm').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await recordsOn(page)).toEqual(before);
+});
+
 test('a restore that outgrows the browser’s quota leaves the old data', async ({
   page,
   context,

@@ -21,9 +21,9 @@ export async function writeStored(
 ) {
   const draft = new File(Paths.cache, name);
   await writeVerified(draft, parts);
-  onProgress?.(1);
   folder().create({ intermediates: true, idempotent: true });
   await draft.move(new File(folder(), name));
+  onProgress?.(1);
 }
 
 export const deleteStored = async (name: string) => deleteFile(new File(folder(), name).uri);

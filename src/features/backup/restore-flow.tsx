@@ -67,8 +67,7 @@ export function RestoreFlow({ restore }: { restore: Restore }) {
   }
   if (stage.name === 'working') {
     return (
-      // It stays open until the work ends, so that nothing is entered only to be replaced.
-      <Sheet title={t('backup.restore')} onClose={() => {}}>
+      <Sheet title={t('backup.restore')} onClose={restore.cancel}>
         <Progress label={t(`backup.steps.${stage.step}`)} fraction={stage.fraction} />
       </Sheet>
     );

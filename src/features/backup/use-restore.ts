@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { BackupFile, BackupProblem, Summary } from '@/documents/backup-format';
 import { MOST_BACKUP_BYTES } from '@/documents/backup-writer';
 import { causeOf, failureText } from '@/i18n/problems';
@@ -21,6 +21,9 @@ type Stage =
   /** `undoWith` names the copy of what was replaced. */
   | { name: 'done'; undoWith?: string };
 
+/** Thrown from a report of progress, which stops the work and rolls a restore back. */
+class Stopped extends Error {}
+
 export type Restore = ReturnType<typeof useRestore>;
 
 export function useRestore() {
@@ -29,14 +32,26 @@ export function useRestore() {
   const words = useWords();
   const { t } = words;
   const [stage, setStage] = useState<Stage>({ name: 'idle' });
+  const stopping = useRef(false);
 
   const refusal = (problem: BackupProblem): Stage => ({
     name: 'refused',
     why: problemText(words, problem),
   });
   const unreadable = (error: unknown) => refusal({ code: 'unreadable', name: causeOf(error) });
+  const failed = (error: unknown): Stage => ({ name: 'refused', why: failureText(words, error) });
+
+  function start(work: () => Promise<Stage>, onError: (error: unknown) => Stage) {
+    stopping.current = false;
+    void work().then(setStage, (error: unknown) =>
+      setStage(error instanceof Stopped ? { name: 'idle' } : onError(error)),
+    );
+  }
   function begin(step: Step) {
-    const onProgress = (fraction: number) => setStage({ name: 'working', step, fraction });
+    const onProgress = (fraction: number) => {
+      if (stopping.current) throw new Stopped();
+      setStage({ name: 'working', step, fraction });
+    };
     onProgress(0);
     return onProgress;
   }
@@ -79,7 +94,7 @@ export function useRestore() {
     const work = await loadWork();
     const copy = await work.makeSafetyCopy(ledger, 'restore', onCopying).then(
       (made) => ({ undoWith: made?.name }),
-      async (error: unknown) => ((await goesOnWithoutCopy(error)) ? {} : null),
+      async (error: unknown) => (!stopping.current && (await goesOnWithoutCopy(error)) ? {} : null),
     );
     if (!copy) return { name: 'idle' };
     const savedAt = isCopy ? undefined : new Date(backup.exportedAt);
@@ -89,12 +104,13 @@ export function useRestore() {
 
   return {
     stage,
-    pick: () => void pick().catch(unreadable).then(setStage),
-    openCopy: (name: string) => void openCopy(name).catch(unreadable).then(setStage),
-    replace: (ready: Ready) =>
-      void replace(ready).then(setStage, (error: unknown) =>
-        setStage({ name: 'refused', why: failureText(words, error) }),
-      ),
-    cancel: () => setStage({ name: 'idle' }),
+    pick: () => start(pick, unreadable),
+    openCopy: (name: string) => start(() => openCopy(name), unreadable),
+    replace: (ready: Ready) => start(() => replace(ready), failed),
+    /** Work under way ends at its next step, and until then nothing else can be done. */
+    cancel() {
+      stopping.current = true;
+      if (stage.name !== 'working') setStage({ name: 'idle' });
+    },
   };
 }
