@@ -6,7 +6,7 @@ export const VERSION = 1;
 export const BACKUP_TYPE = 'application/json';
 export const MOST_BACKUP_BYTES = 100 * 1024 * 1024;
 
-/** Each table's records as runs of JSON objects with commas between them. */
+/** Each table's records as runs of JSON objects, each after a comma. */
 export type TableTexts = [name: TableName, pages: string[]][];
 
 /** The reader takes a bare U+FFFD for damage, so one that a user typed is escaped. */
@@ -18,7 +18,7 @@ export function writeBackup(tables: TableTexts, settings: Settings, now: Date) {
   const parts = [JSON.stringify(head).slice(0, -1)];
   for (const [name, pages] of tables) {
     const [first = '', ...rest] = pages.map(escaped);
-    parts.push(`,\n"${name}":[\n${first}`, ...rest.map((page) => `,\n${page}`), ']');
+    parts.push(`,\n"${name}":[`, first.slice(1), ...rest, ']');
   }
   return [...parts, '}\n'];
 }

@@ -20,20 +20,21 @@ export const readStored: typeof Native.readStored = async (name) => (await fileN
 /** Writes and reads back a part at a time, so that a large copy never holds the page's thread. */
 async function writeVerified(handle: FileSystemFileHandle, parts: string[], onPart: () => void) {
   const writable = await handle.createWritable();
-  const sizes = [];
+  const encoder = new TextEncoder();
   for (const part of parts) {
-    const bytes = new TextEncoder().encode(part);
-    sizes.push(bytes.length);
-    await writable.write(bytes);
+    await writable.write(encoder.encode(part));
     onPart();
   }
   await writable.close();
 
   const file = await handle.getFile();
   let start = 0;
-  for (const [index, size] of sizes.entries()) {
-    const text = await file.slice(start, (start += size)).text();
-    if (text !== parts[index]) throw new Error('The file differs from what was written');
+  for (const part of parts) {
+    const bytes = encoder.encode(part);
+    const stored = await file.slice(start, (start += bytes.length)).arrayBuffer();
+    // The browser's one built-in comparison of bytes.
+    if (indexedDB.cmp(stored, bytes) !== 0)
+      throw new Error('The file differs from what was written');
     onPart();
   }
 }

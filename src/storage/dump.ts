@@ -15,8 +15,9 @@ function jsonOf(column: string, type: string | undefined) {
 }
 
 /**
- * Reads a table as pages of JSON objects, one to a line. The columns are the database's own, so it
- * also reads one that is still to be migrated. Null if that has no such table yet.
+ * Reads a table as pages of JSON objects, each after a comma and on its own line. The columns are
+ * the database's own, so it also reads one that is still to be migrated.
+ * Null if that has no such table yet.
  */
 export async function pagesOf(db: Db, name: TableName) {
   const table = tables[name];
@@ -35,7 +36,7 @@ export async function pagesOf(db: Db, name: TableName) {
 
   return Array.from({ length: Math.ceil(lastRow / ROWS_PER_PAGE) }, (_, page) => async (db: Db) => {
     const [row] = await db.values<[string | null]>(sql`
-      select group_concat(json_object(${sql.raw(pairs.join())}), ',' || char(10)) from ${table}
+      select group_concat(',' || char(10) || json_object(${sql.raw(pairs.join())}), '') from ${table}
       where rowid > ${page * ROWS_PER_PAGE} and rowid <= ${(page + 1) * ROWS_PER_PAGE}`);
     return row?.[0] ?? null;
   });
