@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: { width: 360, height: 640 },
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
+    // Only the offline tests need the service worker, which would fetch the whole app for each.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     launchOptions: { executablePath: chromiumOnPath() },
   },

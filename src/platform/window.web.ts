@@ -5,4 +5,5 @@ export const dressWindow: typeof Native.dressWindow = ({ scheme, background, lan
   root.lang = language;
   root.style.colorScheme = scheme;
   root.style.backgroundColor = background;
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', background);
 };
