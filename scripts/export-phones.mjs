@@ -10,5 +10,7 @@ expo([
   'ios',
   '--output-dir',
   '.build/phones',
+  // As in a release build, the debugging tables go to a map instead of the bundle.
+  '--source-maps',
   ...bytecode,
 ]);
