@@ -24,15 +24,15 @@ export type Run = <Input, Result>(
 
 /**
  * Runs commands for a screen: asks their questions, shows their failures and offers Undo. It
- * resolves once the screen has the new data, or with null if nothing was done. A call made while
- * another is running is dropped, so that a double tap saves once.
+ * resolves once the screen has the new data, or with null if nothing was done. A call that repeats
+ * one still running is dropped, so that a double tap saves once.
  */
 export function useCommand(): Run {
   const ledger = useLedger();
   const queries = useQueryClient();
   const overlays = useOverlays();
   const words = useWords();
-  const running = useRef(false);
+  const running = useRef(new Set<{ command: unknown; input: unknown }>());
 
   async function attempt<Input, Result>(
     command: Command<Input, Result>,
@@ -72,10 +72,13 @@ export function useCommand(): Run {
   }
 
   return (command, input, feedback = {}) => {
-    if (running.current) return Promise.resolve(null);
-    running.current = true;
-    return attempt(command, input, feedback).finally(() => {
-      running.current = false;
-    });
+    const calls = running.current;
+    const isRepeat = [...calls].some(
+      (call) => call.command === command && JSON.stringify(call.input) === JSON.stringify(input),
+    );
+    if (isRepeat) return Promise.resolve(null);
+    const call = { command, input };
+    calls.add(call);
+    return attempt(command, input, feedback).finally(() => calls.delete(call));
   };
 }

@@ -1,4 +1,6 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { preloadScreens } from '@/platform/preload-screens';
 import { useColors } from '@/ui/theme';
 import { OverlayProvider } from '@/ui/overlays';
 import { RemindersProvider } from '../reminders/reminders-provider';
@@ -9,6 +11,7 @@ import { TodayProvider } from './today-provider';
 
 function Screens() {
   const colors = useColors();
+  useEffect(preloadScreens, []);
   return (
     <Stack
       unstable_screenErrorBoundary={ScreenFailure}

@@ -1,25 +1,14 @@
-import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
-import type { Ledger } from '@/ledger/ledger';
-import { openLedger } from '@/ledger/open-ledger';
-import { openAlone } from '@/platform/storage-access';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { DailyCopies } from '../backup/daily-copies';
 import { LedgerContext } from '../shared/use-ledger';
 import { DeviceAppearance } from './appearance';
 import { OpenElsewhere, OpenFailure } from './failures';
-import { createQueryClient } from './query-client';
-
-type Opening = { ledger: Ledger; client: QueryClient } | { error: unknown } | 'waiting' | null;
+import { firstOpening, startOpening } from './opening';
 
 export function LedgerProvider({ children }: { children: ReactNode }) {
-  const [opening, setOpening] = useState<Opening>(null);
-  const [attempt, setAttempt] = useState(0);
-  useEffect(() => {
-    openAlone(openLedger, () => setOpening('waiting')).then(
-      (ledger) => setOpening({ ledger, client: createQueryClient(ledger) }),
-      (error: unknown) => setOpening({ error }),
-    );
-  }, [attempt]);
+  const [attempt, setAttempt] = useState(firstOpening);
+  const opening = useSyncExternalStore(attempt.subscribe, attempt.current);
 
   if (!opening) return null;
   if (opening === 'waiting') {
@@ -32,7 +21,7 @@ export function LedgerProvider({ children }: { children: ReactNode }) {
   if ('error' in opening) {
     return (
       <DeviceAppearance>
-        <OpenFailure error={opening.error} retry={() => setAttempt(attempt + 1)} />
+        <OpenFailure error={opening.error} retry={() => setAttempt(startOpening())} />
       </DeviceAppearance>
     );
   }

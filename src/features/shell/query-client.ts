@@ -8,6 +8,8 @@ notifyManager.setScheduler((notify) => queueMicrotask(notify));
 /** Reads again what is on screen, and forgets the rest so that no old figure is ever shown. */
 export function refresh(client: QueryClient, predicate?: (query: CachedQuery) => boolean) {
   client.removeQueries({ predicate, type: 'inactive' });
+  // A first read that is still under way would otherwise be taken as the new one.
+  void client.cancelQueries({ predicate });
   void client.invalidateQueries({ predicate });
 }
 

@@ -1,0 +1,3 @@
+import { openEarly } from './opening';
+
+openEarly();
