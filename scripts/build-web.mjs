@@ -6,7 +6,7 @@ const INPUTS = [
   'src',
   'public',
   'assets',
-  'index.ts',
+  'index.web.ts',
   'app.json',
   'babel.config.js',
   'metro.config.js',

@@ -47,9 +47,9 @@ export function countedMonths(helper: Helper, totals: MonthTotals[], today: Day)
 /** `unpaidShifts` holds the `shiftKey` of each unpaid absence: no other mark affects pay. */
 export function monthBalances(
   contract: Contract,
+  months: Month[],
   totals: MonthTotals[],
   unpaidShifts: Set<string>,
-  today: Day,
 ): MonthBalance[] {
   const totalsByMonth = new Map(totals.map((sums) => [sums.month, sums]));
   const openPayable = (month: Month, extras: Paise) =>
@@ -59,7 +59,7 @@ export function monthBalances(
       (date, shift) => (unpaidShifts.has(shiftKey({ date, shift })) ? 'ABSENT_UNPAID' : 'PRESENT'),
       extras,
     ).payable;
-  return countedMonths(contract.helper, totals, today).map((month) => {
+  return months.map((month) => {
     const sums = totalsByMonth.get(month);
     const frozen = sums?.frozenPayable ?? null;
     const payable = frozen ?? openPayable(month, sums?.extras ?? 0);

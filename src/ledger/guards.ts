@@ -8,7 +8,7 @@ import type { Db } from '../storage/connection';
 import { isAmong } from '../storage/rows';
 import { payments, periods } from '../storage/schema';
 import { afterChanges, changesTo, rowsTouched, type Change } from './change';
-import { loadContracts, PARTS } from './load';
+import { loadContracts, loadPayments } from './load';
 
 async function finalisedMonths(db: Db, helperId: string, among?: string[]) {
   const rows = await db
@@ -65,10 +65,7 @@ export async function guardAdvances(db: Db, changes: Change[]) {
     ...rowsTouched(changes, 'allocations', 'repayments').map(({ paymentId }) => paymentId),
   ]);
   if (ids.size === 0) return;
-  const stored = await db.query.payments.findMany({
-    where: isAmong(payments.id, [...ids]),
-    with: PARTS,
-  });
+  const stored = await loadPayments(db, isAmong(payments.id, [...ids]));
   for (const id of ids) {
     const before = stored.find((payment) => payment.id === id);
     const after = afterChanges(changes, 'payments', stored).find((payment) => payment.id === id);

@@ -1,64 +1,69 @@
 // Balances over all of a helper's months, from sums that SQLite makes. A finalised month costs
-// one row, and an open one only its unpaid shifts, so years of marks are never read.
+// one row at most, and an open one only its unpaid shifts, so years of marks are never read.
 import { sql } from 'drizzle-orm';
 import { countedMonths, monthBalances, type Account, type MonthTotals } from '../domain/account';
 import { advancesIn } from '../domain/advances';
+import type { PaymentWithParts } from '../domain/book';
 import type { Day, Month } from '../domain/calendar';
-import { groupedBy } from '../domain/lists';
+import type { Contract } from '../domain/contract';
 import type { Db } from '../storage/connection';
 import { found } from './command';
-import { loadContracts, loadOutstandingAdvances } from './load';
+import { hers, isOutstanding, loadContracts, withParts } from './load';
 
-async function loadMonthTotals(db: Db, helperId?: string) {
-  const hers = helperId === undefined ? sql`true` : sql`helper_id = ${helperId}`;
-  const rows = await db.values<
-    [string, Month, number | null, number, number, number, Day | null]
-  >(sql`
-    select helper_id, month, max(frozen), sum(extras), sum(paid), sum(allocated), max(settled) from (
-      select helper_id, month, snapshot ->> 'payable' as frozen, 0 as extras, 0 as paid,
-          0 as allocated, null as settled
-        from periods where ${hers}
-      union all select helper_id, substr(date, 1, 7), null, amount_paise, 0, 0, null
-        from extras where ${hers}
-      union all select helper_id, coalesce(period_month, substr(date, 1, 7)), null, 0, amount_paise, 0, null
-        from payments where type = 'SALARY' and ${hers}
-      union all select helper_id, allocations.period_month, null, 0, 0, allocations.amount_paise, null
-        from allocations join payments on payments.id = payment_id where ${hers}
-      union all select helper_id, settled_with, null, 0, 0, 0, date
-        from payments where settled_with is not null and ${hers}
-    ) group by helper_id, month`);
-  const totals = rows.map(
-    ([owner, month, frozenPayable, extras, salaryPaid, advanceAllocated, settledOn]) => ({
-      owner,
-      month,
-      frozenPayable,
-      extras,
-      salaryPaid,
-      advanceAllocated,
-      settledOn,
-    }),
-  );
-  return groupedBy(totals, ({ owner }) => owner);
-}
+const MONTH_TOTALS = sql`
+  select month, max(frozen) as frozen, sum(extras) as extras, sum(paid) as paid,
+    sum(allocated) as allocated, max(settled) as settled
+  from (
+    select month, snapshot ->> 'payable' as frozen, 0 as extras, 0 as paid, 0 as allocated,
+        null as settled
+      from periods where helper_id = helpers.id
+    union all select substr(date, 1, 7), null, amount_paise, 0, 0, null
+      from extras where helper_id = helpers.id
+    union all select coalesce(period_month, substr(date, 1, 7)), null, 0, amount_paise, 0, null
+      from payments where type = 'SALARY' and helper_id = helpers.id
+    union all select allocations.period_month, null, 0, 0, allocations.amount_paise, null
+      from payments join allocations on payments.id = payment_id
+      where type = 'ADVANCE' and helper_id = helpers.id
+    union all select settled_with, null, 0, 0, 0, date
+      from payments where settled_with is not null and helper_id = helpers.id
+  ) group by month`;
 
-/** Each helper's contract and sums, with the months that count and are still open. */
-export async function loadOpenMonths(db: Db, today: Day, helperId?: string) {
-  const contracts = await loadContracts(db, helperId);
-  const totalsByHelper = await loadMonthTotals(db, helperId);
-  return contracts.map((contract) => {
-    const totals: MonthTotals[] = totalsByHelper.get(contract.helper.id) ?? [];
-    const frozen = new Set(
-      totals.flatMap((sums) => (sums.frozenPayable === null ? [] : sums.month)),
-    );
-    const counted = countedMonths(contract.helper, totals, today);
-    return { contract, totals, openMonths: counted.filter((month) => !frozen.has(month)) };
+type Loaded = Contract & {
+  sums: { totals: MonthTotals[]; closed: Month[] };
+  advances: PaymentWithParts[];
+};
+
+/**
+ * Each helper's contract and sums, with the months that count. For the whole household, a month
+ * that is finalised, square and not settled today is left out: Home has nothing to say of it.
+ */
+export async function loadStandings(db: Db, today: Day, helperId?: string) {
+  const isClosed =
+    helperId === undefined
+      ? sql`(frozen is paid + allocated and settled is not ${today})`
+      : sql`false`;
+  const helpers = await loadContracts<Loaded>(db, helperId, {
+    advances: hers('payments', isOutstanding, withParts()),
+    sums: sql`json((select json_object(
+      'closed', json_group_array(month) filter (where ${isClosed}),
+      'totals', json_group_array(json_object(
+        'month', month, 'frozenPayable', frozen, 'extras', extras, 'salaryPaid', paid,
+        'advanceAllocated', allocated, 'settledOn', settled)) filter (where not ${isClosed})
+      ) from (${MONTH_TOTALS})))`,
+  });
+  return helpers.map(({ sums: { totals, closed }, advances, ...contract }) => {
+    const skipped = new Set(closed);
+    const months = countedMonths(contract.helper, totals, today).filter((one) => !skipped.has(one));
+    const frozen = new Set(totals.map((sums) => sums.frozenPayable !== null && sums.month));
+    const openMonths = months.filter((month) => !frozen.has(month));
+    return { contract, advances, totals, months, openMonths };
   });
 }
 
-type OpenMonths = Awaited<ReturnType<typeof loadOpenMonths>>;
+type Standings = Awaited<ReturnType<typeof loadStandings>>;
 
 /** The `shiftKey`s of each helper's unpaid, or marked, shifts in her open months. */
-export async function loadShiftKeys(db: Db, helpers: OpenMonths, kind: 'unpaid' | 'marked') {
+export async function loadShiftKeys(db: Db, helpers: Standings, kind: 'unpaid' | 'marked') {
   const months = helpers.flatMap(({ contract, openMonths }) =>
     openMonths.map((month) => [contract.helper.id, month]),
   );
@@ -74,13 +79,12 @@ export async function loadShiftKeys(db: Db, helpers: OpenMonths, kind: 'unpaid' 
 }
 
 export async function loadAccounts(db: Db, today: Day, helperId?: string): Promise<Account[]> {
-  const helpers = await loadOpenMonths(db, today, helperId);
+  const helpers = await loadStandings(db, today, helperId);
   const unpaidShiftsOf = await loadShiftKeys(db, helpers, 'unpaid');
-  const advances = groupedBy(await loadOutstandingAdvances(db, helperId), (row) => row.helperId);
-  return helpers.map(({ contract, totals }) => ({
+  return helpers.map(({ contract, months, totals, advances }) => ({
     helper: contract.helper,
-    months: monthBalances(contract, totals, unpaidShiftsOf(contract.helper.id), today),
-    advances: advancesIn(advances.get(contract.helper.id) ?? []),
+    months: monthBalances(contract, months, totals, unpaidShiftsOf(contract.helper.id)),
+    advances: advancesIn(advances),
   }));
 }
 

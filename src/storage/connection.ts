@@ -1,8 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
-import { relationalSchema } from './relations';
 
-export type Db = SqliteRemoteDatabase<typeof relationalSchema>;
+export type Db = SqliteRemoteDatabase;
 export type Connection = ReturnType<typeof connect>;
 
 const KEPT_STATEMENTS = 64;
@@ -40,15 +39,14 @@ function statementRunner(sqlite: SQLiteDatabase) {
  */
 export function connect(sqlite: SQLiteDatabase) {
   const run = statementRunner(sqlite);
-  const config = { schema: relationalSchema, casing: 'snake_case' } as const;
   const db: Db = drizzle(
     async (source, params, method) => {
       const rows = await run(source, params, method !== 'run');
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
-    // The proxy driver takes its schema from the second argument, but its casing from the third.
-    config as never,
-    config,
+    // The proxy driver reads its casing only from the third argument.
+    undefined,
+    { casing: 'snake_case' },
   );
 
   let queue: Promise<unknown> = Promise.resolve();

@@ -2,17 +2,13 @@
 import { getTableColumns, getTableName, sql, type Column } from 'drizzle-orm';
 import type { TableName } from '../domain/records';
 import type { Db } from './connection';
+import { jsonOf } from './json';
 import * as tables from './schema';
 
 const ROWS_PER_PAGE = 1000;
 
 const camelCase = (name: string) =>
   name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
-
-function jsonOf(column: string, type: string | undefined) {
-  if (type === 'json') return `json("${column}")`;
-  return type === 'boolean' ? `json(iif("${column}", 'true', 'false'))` : `"${column}"`;
-}
 
 /**
  * Reads a table as pages of JSON objects, each after a comma and on its own line. The columns are

@@ -4,6 +4,7 @@
 import { getTableColumns, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Records, TableName } from '../domain/records';
 import type { Db } from './connection';
+import { snakeCase } from './json';
 import * as tables from './schema';
 
 /** Every table of records, with parents before the tables that refer to them. */
@@ -22,8 +23,6 @@ export const TABLE_NAMES = [
 
 export const isAmong = (column: SQLWrapper, values: readonly string[]) =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
-
-const snakeCase = (key: string) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /** Inserts rows, replacing those that have the same id. */
 export async function putRows<Name extends TableName>(db: Db, name: Name, rows: Records[Name][]) {

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import * as tables from '../../storage/schema';
-import { found, type Command, type Query } from '../command';
+import type { Command, Query } from '../command';
+import { loadRow } from '../load';
 import { noteChange } from '../preferences';
 
 const { helpers, payments, allocations, repayments, attendance, extras, periods } = tables;
@@ -25,7 +26,7 @@ export const belongingsQuery = (helperId: string): Query<Belongings> => ({
 /** Removes her and all her records, finalised or not. The way back is the copy made before it. */
 export const deleteHelper: Command<{ helperId: string }> = async (context, { helperId }) => {
   const { db } = context;
-  found(await db.query.helpers.findFirst({ where: eq(helpers.id, helperId) }));
+  await loadRow(db, 'helpers', helperId);
   const hers = db.select({ id: payments.id }).from(payments).where(eq(payments.helperId, helperId));
   for (const table of [allocations, repayments]) {
     await db.delete(table).where(inArray(table.paymentId, hers));

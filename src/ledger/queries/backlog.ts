@@ -7,7 +7,7 @@ import { SHIFTS } from '../../domain/vocabulary';
 import { plans } from '../../storage/schema';
 import type { Change } from '../change';
 import type { Query } from '../command';
-import { loadOpenMonths, loadShiftKeys } from '../load-accounts';
+import { loadStandings, loadShiftKeys } from '../load-accounts';
 
 export type PastShift = ShiftRef & { planned: Plan['status'] | null };
 
@@ -21,7 +21,7 @@ const isOnOrAfter = (today: string) => (change: Change) =>
 export const backlogQuery: Query<Backlog[]> = {
   key: ['backlog'],
   fetch: async (db, today) => {
-    const helpers = await loadOpenMonths(db, today);
+    const helpers = await loadStandings(db, today);
     const markedShiftsOf = await loadShiftKeys(db, helpers, 'marked');
     const pastPlans = await db.select().from(plans).where(lt(plans.date, today));
     const planned = new Map(pastPlans.map((plan) => [plan.helperId + shiftKey(plan), plan.status]));

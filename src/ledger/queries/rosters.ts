@@ -1,45 +1,26 @@
-import { and, between, eq, gte, ne, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { addDays, addMonths, monthOf, type Day } from '../../domain/calendar';
 import { DAYS_AHEAD, type Roster } from '../../domain/reminders';
-import { shiftKey } from '../../domain/statement';
-import { attendance, periods, plans } from '../../storage/schema';
 import type { Query } from '../command';
+import { hers, loadContracts } from '../load';
 
-const SHIFT_COLUMNS = { date: true, shift: true } as const;
+type Loaded = Omit<Roster, 'accountedFor'> & Record<'marked' | 'away', string[]>;
 
 /** What reminders depend on, from a date to the last day that they are planned for. */
 export const rostersQuery = (from: Day): Query<Roster[]> => ({
   key: ['rosters', from],
   fetch: async (db, today) => {
-    const to = addDays(today, DAYS_AHEAD);
-    const rows = await db.query.helpers.findMany({
-      orderBy: sql`rowid`,
-      with: {
-        salaryTerms: true,
-        schedules: true,
-        attendance: {
-          columns: SHIFT_COLUMNS,
-          where: and(between(attendance.date, from, to), ne(attendance.status, 'NOT_MARKED')),
-        },
-        plans: {
-          columns: SHIFT_COLUMNS,
-          where: and(between(plans.date, from, to), ne(plans.status, 'PRESENT')),
-        },
-        periods: {
-          columns: { month: true },
-          where: and(
-            gte(periods.month, addMonths(monthOf(from), -1)),
-            eq(periods.status, 'FINALISED'),
-          ),
-        },
-      },
+    const inView = sql`date between ${from} and ${addDays(today, DAYS_AHEAD)}`;
+    const shiftKey = sql`date || shift`;
+    const isRecent = sql`month >= ${addMonths(monthOf(from), -1)}`;
+    const rows = await loadContracts<Loaded>(db, undefined, {
+      marked: hers('attendance', sql`${inView} and status <> 'NOT_MARKED'`, shiftKey),
+      away: hers('plans', sql`${inView} and status <> 'PRESENT'`, shiftKey),
+      finalised: hers('periods', sql`${isRecent} and status = 'FINALISED'`, sql`month`),
     });
-    return rows.map(({ salaryTerms, schedules, attendance, plans, periods, ...helper }) => ({
-      helper,
-      salaryTerms,
-      schedules,
-      accountedFor: new Set([...attendance, ...plans].map(shiftKey)),
-      finalised: periods.map(({ month }) => month),
+    return rows.map(({ marked, away, ...roster }) => ({
+      ...roster,
+      accountedFor: new Set([...marked, ...away]),
     }));
   },
 });

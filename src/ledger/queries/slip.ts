@@ -1,9 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { SlipSource } from '../../documents/slip';
 import { advancesIn } from '../../domain/advances';
 import type { Month } from '../../domain/calendar';
-import { payments } from '../../storage/schema';
 import type { Query } from '../command';
+import { loadPayments } from '../load';
 import { statementQuery } from './statements';
 
 export const slipQuery = (helperId: string, month: Month): Query<SlipSource> => ({
@@ -12,11 +12,6 @@ export const slipQuery = (helperId: string, month: Month): Query<SlipSource> => 
     today,
     statement: await statementQuery(helperId, month).fetch(db, today),
     // A statement leaves out an advance that ran through its month untouched and was cleared later.
-    advances: advancesIn(
-      await db.query.payments.findMany({
-        where: and(eq(payments.helperId, helperId), eq(payments.type, 'ADVANCE')),
-        with: { allocations: true, repayments: true },
-      }),
-    ),
+    advances: advancesIn(await loadPayments(db, sql`helper_id = ${helperId} and type = 'ADVANCE'`)),
   }),
 });

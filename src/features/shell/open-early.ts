@@ -1,3 +1,0 @@
-import { openEarly } from './opening';
-
-openEarly();
