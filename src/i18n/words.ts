@@ -1,9 +1,17 @@
-import 'intl-pluralrules';
-import { createInstance } from 'i18next';
+import './plural-rules';
+import { createInstance, type TFunction } from 'i18next';
 import { LANGUAGES, type Language } from '../domain/vocabulary';
 import type { Catalogue } from './catalogue';
 import { dateFormats } from './dates';
 import { en } from './en';
+
+/** A calendar asks for the same few words hundreds of times, and each look-up is slow. */
+function remembering(translate: TFunction) {
+  const lookUp = translate as unknown as (key: string, values?: object) => string;
+  const known: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? lookUp(key, values) : (known[key] ??= lookUp(key))) as unknown as TFunction;
+}
 
 function createWords(language: Language, catalogue: Catalogue) {
   const i18n = createInstance();
@@ -14,7 +22,7 @@ function createWords(language: Language, catalogue: Catalogue) {
     // Text is escaped where it becomes markup, not here.
     interpolation: { escapeValue: false },
   });
-  const t = i18n.getFixedT(language);
+  const t = remembering(i18n.getFixedT(language));
   return { language, t, ...dateFormats(t) };
 }
 

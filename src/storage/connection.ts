@@ -34,8 +34,8 @@ function statementRunner(sqlite: SQLiteDatabase) {
 }
 
 /**
- * The one way to the database. Work runs one piece at a time: on a shared connection, a statement
- * sent during another's transaction would see its half-written rows, or be rolled back with it.
+ * The one way to the database. Reads may overlap, but a transaction runs alone: on a shared
+ * connection, a statement sent during one would see its half-written rows, or be rolled back with it.
  */
 export function connect(sqlite: SQLiteDatabase) {
   const run = statementRunner(sqlite);
@@ -49,23 +49,29 @@ export function connect(sqlite: SQLiteDatabase) {
     { casing: 'snake_case' },
   );
 
-  let queue: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(work: () => Promise<Result>) {
-    const result = queue.then(work);
-    queue = Promise.allSettled([result]);
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  let everything = lastWrite;
+  function after<Result>(earlier: Promise<unknown>, work: () => Promise<Result>) {
+    const result = earlier.then(work);
+    everything = Promise.allSettled([everything, result]).then(() => {});
+    return result;
+  }
+  function alone<Result>(work: () => Promise<Result>) {
+    const result = after(everything, work);
+    lastWrite = everything;
     return result;
   }
 
   return {
-    read: <Result>(work: (db: Db) => Promise<Result>) => enqueue(() => work(db)),
+    read: <Result>(work: (db: Db) => Promise<Result>) => after(lastWrite, () => work(db)),
     transaction: <Result>(work: (db: Db) => Promise<Result>) =>
-      enqueue(async () => {
+      alone(async () => {
         let result: Result | undefined;
         await sqlite.withTransactionAsync(async () => {
           result = await work(db);
         });
         return result as Result;
       }),
-    close: () => enqueue(() => sqlite.closeAsync()),
+    close: () => alone(() => sqlite.closeAsync()),
   };
 }

@@ -1,5 +1,5 @@
 import { metaHelper, tableFeatures, useTable, type Row } from '@tanstack/react-table';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { columnsOf, type ColumnMeaning } from '@/documents/table';
 import type { Day } from '@/domain/calendar';
@@ -25,14 +25,17 @@ const WIDTHS: Partial<Record<ColumnMeaning['field'], number>> = {
   notes: 260,
 };
 
-/** A screenful is drawn at once, and the rest of the month just after. */
-const FIRST_ROWS = 12;
+const ROW_HEIGHT = 49;
+const AROUND_THE_ROWS = 190;
+
+/** Read once for the table, where each cell would otherwise watch the window. */
+const FontScaleContext = createContext(1);
 
 type BoxProps = { field: ColumnMeaning['field']; isHeading?: boolean; children: ReactNode };
 
 function Box({ field, isHeading, children }: BoxProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = use(FontScaleContext);
   const frozen = field === 'date';
   const Cell = frozen ? FrozenCell : View;
   return (
@@ -95,7 +98,9 @@ export function TableTab({ statement }: { statement: Statement }) {
   const { helper, month, days, finalised } = statement;
   const columns = columnsOf(words);
   const table = useTable({ features, columns, data: days });
-  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
+  const { fontScale, height } = useWindowDimensions();
+  // A screenful is drawn at once, and the rest of the month just after.
+  const drawn = useDeferredValue(Infinity, Math.ceil((height - AROUND_THE_ROWS) / ROW_HEIGHT));
 
   const edit = (day: StatementDay, meaning: ColumnMeaning) => {
     const { date } = day;
@@ -116,7 +121,7 @@ export function TableTab({ statement }: { statement: Statement }) {
     </View>
   );
   return (
-    <>
+    <FontScaleContext value={fontScale}>
       <FrozenGrid label={`${words.t('reports.attendance')}, ${words.month(month)}`} header={header}>
         {table
           .getRowModel()
@@ -128,7 +133,7 @@ export function TableTab({ statement }: { statement: Statement }) {
       {editing && (
         <ShiftEditor statement={statement} date={editing} onClose={() => setEditing(null)} />
       )}
-    </>
+    </FontScaleContext>
   );
 }
 
