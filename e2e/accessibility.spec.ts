@@ -1,29 +1,48 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
-import { addHelper, markDay, openAt, openTab, tap } from './support/app';
+import { en } from '../src/i18n/en';
+import { mr } from '../src/i18n/mr';
+import { layoutFaults, scaleText } from './support/layout';
+import { tourOf } from './support/tour';
 
-async function expectNothingSerious(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+const PARTS = Object.keys(tourOf());
+
+async function expectFits(page, stop) {
+  for (const scale of [2, 1]) {
+    await page.evaluate(scaleText, scale);
+    expect.soft(await page.evaluate(layoutFaults), `${stop}, text × ${scale}`).toEqual([]);
+  }
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds nothing serious in the daily loop, ${colorScheme}`, async ({ page }) => {
+async function expectNothingSerious(page, stop) {
+  for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await openAt(page, '2026-06-30T09:00:00');
-    await addHelper(page);
-    await markDay(page, '10 June', 'All day: Absent');
-    await expectNothingSerious(page);
-    await openTab(page, 'Salary');
-    await expectNothingSerious(page);
-    await tap(page, 'Record payment');
-    await expect(page.getByLabel('Amount')).toBeVisible();
-    await expectNothingSerious(page);
-    await tap(page, 'Close');
-    await tap(page, 'Back');
-    await expectNothingSerious(page);
-    await tap(page, 'More for Cook');
-    await expectNothingSerious(page);
-  });
+    await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    // The themes differ only in colour.
+    if (colorScheme === 'dark') axe.withRules('color-contrast');
+    const serious = (await axe.analyze()).violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect.soft(serious, `${stop}, ${colorScheme}`).toEqual([]);
+  }
 }
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+for (const part of PARTS) {
+  test(`${part}: axe finds nothing serious in either theme, and everything fits`, ({ page }) =>
+    tourOf(page, en, async (stop) => {
+      await expectNothingSerious(page, stop);
+      await expectFits(page, stop);
+    })[part]());
+}
+
+// Marathi has the longest words of the three.
+test.describe('in Marathi', () => {
+  test.use({ locale: 'mr-IN' });
+  for (const part of PARTS) {
+    test(`${part}: everything fits`, ({ page }) =>
+      tourOf(page, mr, (stop) => expectFits(page, stop))[part]());
+  }
+});

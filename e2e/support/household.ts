@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { openAt } from './app';
+import { restoreFile } from './backup';
 
 const HELPERS = {
   cook: ['Cook', 6000_00],
@@ -20,11 +21,8 @@ export const advanceOf = (amountPaise, instalmentPaise = null) => ({
   note: null,
 });
 
-/**
- * Opens Home at a time, by restoring a backup of helpers who work both shifts from Monday to
- * Saturday. Their ids are `cook`, `cleaner` and `nanny`.
- */
-export async function openHousehold(page, time, options = {}) {
+/** A backup of helpers who work both shifts from Monday to Saturday: `cook`, `cleaner` or `nanny`. */
+export function backupOf(options) {
   const {
     ids = ['cook'],
     joinDate = '2026-06-01',
@@ -34,7 +32,7 @@ export async function openHousehold(page, time, options = {}) {
   } = options;
   const version = (id) => ({ id, helperId: id, effectiveFrom: joinDate });
   const createdAt = `${joinDate}T09:00:00+05:30`;
-  const backup = {
+  return {
     format: 'helper-ledger',
     version: 1,
     exportedAt: createdAt,
@@ -63,13 +61,12 @@ export async function openHousehold(page, time, options = {}) {
     allocations: [],
     extras: [],
   };
+}
+
+/** Opens Home at a time, by restoring a backup made by `backupOf` from these options. */
+export async function openHousehold(page, time, options = {}) {
   await openAt(page, time, '/settings');
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByTestId('restore-pick').click();
-  const buffer = Buffer.from(JSON.stringify(backup));
-  await (await choosing).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
-  await page.getByTestId('restore-confirm').click();
-  await expect(page.getByTestId('restore-done')).toBeVisible();
+  await restoreFile(page, JSON.stringify(backupOf(options)));
   await page.goto('/');
   await expect(page.getByRole('button', { name: /^Cook, / }).first()).toBeVisible();
 }

@@ -1,7 +1,8 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Button } from './button';
 import { Row } from './layout';
+import { ModalWindow } from './modal-window';
 import { Heading, Text } from './text';
 import { RADIUS, SPACE, themedStyles } from './theme';
 
@@ -19,13 +20,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, destructive,
   const { t } = useWords();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <ModalWindow title={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           <Heading>{title}</Heading>
@@ -44,7 +39,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, destructive,
           </Row>
         </ScrollView>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 

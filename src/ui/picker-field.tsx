@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Field, useBoxStyles, type FieldProps } from './field';
 import { Icon, type IconShape } from './icon';
@@ -25,10 +25,7 @@ export function PickerField({ text, icon, renderSheet, ...field }: Props) {
     <Field {...field}>
       <Tappable
         aria-label={`${field.label}: ${shown}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
         style={[boxes.box, styles.row, field.error !== undefined && boxes.invalid]}
       >
         <Text tone={text === null ? 'muted' : 'normal'} style={layout.grow}>

@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from './button';
@@ -37,7 +37,12 @@ export function Screen({ leave = 'back', scrolls = true, ...props }: ScreenProps
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the home bar, so the room kept for that bar counts toward its height.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <View
         role="main"
         style={[
@@ -82,7 +87,12 @@ export function Screen({ leave = 'back', scrolls = true, ...props }: ScreenProps
 
 export function ScreenScroll({ children }: { children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      // iOS's number pads have no Done key.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+      contentContainerStyle={useStyles().content}
+    >
       {children}
     </ScrollView>
   );

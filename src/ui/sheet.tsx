@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from './button';
 import { Column, layout, Row } from './layout';
+import { ModalWindow } from './modal-window';
 import { OverlayHost } from './overlays';
 import { Heading, Text } from './text';
 import { COLUMN_WIDTH, SPACE, themedStyles } from './theme';
@@ -14,7 +15,7 @@ type Props = {
   subtitle?: string;
   /** Called for the close button, a tap outside, Android's back button and Escape. */
   onClose: () => void;
-  /** Stays in view above the keyboard. */
+  /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -25,18 +26,12 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <ModalWindow
+      title={title}
+      onClose={onClose}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}
-      >
+      <View style={[styles.scrim, { paddingTop: insets.top + SPACE.lg }]}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -54,14 +49,12 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props) {
             </Column>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           <OverlayHost failuresOnly />
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </ModalWindow>
   );
 }
 

@@ -1,12 +1,22 @@
-import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { TARGET } from './theme';
 
 type Props = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+
+// In a browser Space presses only buttons, though it is the usual key for a choice or a switch.
+const pressedBySpace = Platform.OS === 'web' && {
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) (event.currentTarget as HTMLElement).click();
+  },
+};
 
 /** The base of every control: large enough for a thumb, and visibly pressed. */
 export const Tappable = ({ style, role = 'button', ...props }: Props) => (
   <Pressable
     role={role}
+    {...(role !== 'button' && (pressedBySpace as object))}
     {...props}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
   />

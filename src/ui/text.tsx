@@ -18,6 +18,10 @@ const useTones = themedStyles((colors) => ({
   danger: { color: colors.danger },
 }));
 
+/** Props that tell the screen reader which voice to use. React Native has none for Android. */
+export const spokenIn = (language: string) =>
+  Platform.OS === 'web' ? { lang: language } : { accessibilityLanguage: language };
+
 type Props = TextProps & {
   variant?: keyof typeof variants;
   tone?: keyof ReturnType<typeof useTones>;
@@ -36,11 +40,9 @@ export function Text({
   ...props
 }: Props) {
   const tones = useTones();
-  const spoken =
-    language && (Platform.OS === 'web' ? { lang: language } : { accessibilityLanguage: language });
   return (
     <NativeText
-      {...spoken}
+      {...(language && spokenIn(language))}
       {...props}
       style={[variants[variant], tones[tone], color !== undefined && { color }, style]}
     />

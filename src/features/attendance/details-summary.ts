@@ -2,8 +2,6 @@ import { choreText } from '@/documents/table';
 import type { Mark } from '@/domain/records';
 import type { Words } from '@/i18n/words';
 
-export { choreText };
-
 /** A mark's details on one line, apart from its notes. */
 export const detailsSummary = (words: Words, mark: Mark) =>
   [

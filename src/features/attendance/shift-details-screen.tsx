@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { choreText } from '@/documents/table';
 import { isDay, monthOf } from '@/domain/calendar';
 import { shiftEntry } from '@/domain/entries';
 import { blankOr, shortText } from '@/domain/fields';
@@ -15,13 +16,13 @@ import { LANGUAGE_NAMES } from '@/i18n/words';
 import { saveShift } from '@/ledger/commands/save-shift';
 import { statementQuery } from '@/ledger/queries/statements';
 import { MultiChoice } from '@/ui/choices';
+import { spokenIn } from '@/ui/text';
 import { TimeField } from '@/ui/time-picker';
 import { useToday } from '@/ui/today';
 import { FormChoice, FormText, useField } from '../shared/form-fields';
 import { FormScreen } from '../shared/form-screen';
 import { useCommand } from '../shared/use-command';
 import { useLedgerQuery } from '../shared/use-ledger';
-import { choreText } from './details-summary';
 
 const typedMembers = z
   .string()
@@ -58,6 +59,7 @@ function ShiftForm({ helper, slot }: { helper: Helper; slot: Slot }) {
   const { control } = form;
   const arrival = useField(control, 'arrivalTime');
   const work = useField(control, 'workDone');
+  const notesLang = useWatch({ control, name: 'notesLang' });
   const chores = [...new Set([...CHORES, ...(mark?.workDone ?? [])])];
 
   return (
@@ -96,7 +98,13 @@ function ShiftForm({ helper, slot }: { helper: Helper; slot: Slot }) {
         label={t('marking.members')}
         inputMode="numeric"
       />
-      <FormText control={control} name="notes" label={t('marking.notes')} multiline />
+      <FormText
+        control={control}
+        name="notes"
+        label={t('marking.notes')}
+        multiline
+        {...spokenIn(notesLang)}
+      />
       <FormChoice
         control={control}
         name="notesLang"

@@ -17,6 +17,7 @@ import { helperHref, open } from '../shared/routes';
 import { ExtraOffer } from './extra-offer';
 import { ShiftRow } from './shift-row';
 import { StatusGrid } from './status-grid';
+import { areVisitsMadeUp } from './swapped';
 import { useMarking } from './use-marking';
 
 type Props = { statement: Statement; date: Day; onClose: () => void };
@@ -131,7 +132,7 @@ export function ShiftEditor({ statement, date, onClose }: Props) {
       <StatusGrid statement={statement} day={day} onPick={pick} />
       <Divider />
       <Column>
-        {extraVisits.length > 0 && !hasExtra && (
+        {extraVisits.length > 0 && !hasExtra && !areVisitsMadeUp(statement) && (
           <LinkRow icon={Gift} label={t('marking.payVisit')} onPress={payExtra} />
         )}
         {awayRow}

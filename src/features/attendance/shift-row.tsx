@@ -39,5 +39,12 @@ export function ShiftRow({ slot, onPress }: { slot: Slot; onPress?: () => void }
       {onPress && <Icon shape={ChevronRight} size={18} color={colors.muted} />}
     </Row>
   );
-  return onPress ? <Tappable onPress={onPress}>{row}</Tappable> : row;
+  if (!onPress) return row;
+  // VoiceOver reads a button as one piece, in the button's own language.
+  const language = mark?.notes ? mark.notesLang : undefined;
+  return (
+    <Tappable accessibilityLanguage={language} onPress={onPress}>
+      {row}
+    </Tappable>
+  );
 }

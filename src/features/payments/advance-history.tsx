@@ -9,7 +9,11 @@ import { IconButton } from '@/ui/button';
 import { Card, layout, Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/text';
 import { useCommand } from '../shared/use-command';
-import { REPAYMENT_LABELS } from './advance-sheets';
+
+export const REPAYMENT_LABELS = {
+  REPAID: 'payments.advance.repaid',
+  WRITTEN_OFF: 'payments.advance.writtenOff',
+} as const;
 
 export function AdvanceHistory({ advance }: { advance: Advance }) {
   const words = useWords();

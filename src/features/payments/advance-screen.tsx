@@ -1,6 +1,6 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { monthOf } from '@/domain/calendar';
 import { rupees } from '@/domain/money';
 import { useWords } from '@/i18n/use-words';
@@ -13,7 +13,6 @@ import { Text } from '@/ui/text';
 import { helperHref, open, useHelperParams } from '../shared/routes';
 import { useLedgerQuery } from '../shared/use-ledger';
 import { AdvanceHistory } from './advance-history';
-import { AllocateSheet, RepaySheet } from './advance-sheets';
 import { GoneScreen } from './gone-screen';
 import { useLastFound } from './use-last-found';
 
@@ -25,7 +24,6 @@ export function AdvanceScreen() {
   const statement = useLedgerQuery(statementQuery(helperId, month));
   const stored = useLedgerQuery(advanceQuery(payment));
   const advance = useLastFound(stored ?? undefined);
-  const [sheet, setSheet] = useState<'allocate' | 'repay' | null>(null);
   // Its edit form has just deleted it or made it a salary payment, so there is nothing to come back to.
   const leaves = useIsFocused() && stored === null && advance !== undefined;
   useEffect(() => {
@@ -44,7 +42,8 @@ export function AdvanceScreen() {
     amount: rupees(advance.amountPaise),
     date: words.dayWithYear(date),
   });
-  const close = () => setSheet(null);
+  const goTo = (page: 'allocate' | 'repay') => () =>
+    open(helperHref(helperId, page, { payment, month }));
   return (
     <Screen
       title={t('paymentType.ADVANCE')}
@@ -67,17 +66,11 @@ export function AdvanceScreen() {
       </Card>
       {left > 0 && (
         <>
-          <Button label={t('payments.advance.allocate')} onPress={() => setSheet('allocate')} />
-          <Button
-            kind="outline"
-            label={t('payments.advance.repay')}
-            onPress={() => setSheet('repay')}
-          />
+          <Button label={t('payments.advance.allocate')} onPress={goTo('allocate')} />
+          <Button kind="outline" label={t('payments.advance.repay')} onPress={goTo('repay')} />
         </>
       )}
       <AdvanceHistory advance={advance} />
-      {sheet === 'allocate' && <AllocateSheet advance={advance} month={month} onClose={close} />}
-      {sheet === 'repay' && <RepaySheet advance={advance} onClose={close} />}
     </Screen>
   );
 }

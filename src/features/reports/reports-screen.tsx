@@ -49,7 +49,7 @@ function Files({ statement, month }: Props) {
           testID="export-pdf"
           icon={FileText}
           label={t(preparing === 'pdf' ? 'reports.preparing' : 'reports.createPdf')}
-          onPress={() => void pdf(withNotes)}
+          onPress={() => pdf(withNotes)}
         />
       </Card>
       <Card gap="xs">
@@ -60,7 +60,7 @@ function Files({ statement, month }: Props) {
           kind="outline"
           icon={FileSpreadsheet}
           label={t(preparing === 'csv' ? 'reports.preparing' : 'reports.exportCsv')}
-          onPress={() => void csv(withDetails)}
+          onPress={() => csv(withDetails)}
         />
       </Card>
     </>

@@ -1,10 +1,14 @@
 // The shared controls, bound to a react-hook-form field and showing its error in words.
+import { createContext, use } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { fieldText } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { Choice, type ChoiceProps } from '@/ui/choices';
 import { DateField, type DateFieldProps } from '@/ui/date-picker';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
+
+/** What Enter does in a form's text fields. */
+export const SubmitContext = createContext<(() => void) | null>(null);
 
 type Bound<Typed extends FieldValues, Parsed> = {
   control: Control<Typed, unknown, Parsed>;
@@ -32,12 +36,14 @@ export function FormText<Typed extends FieldValues, Parsed>({
   ...props
 }: Bound<Typed, Parsed> & TextFieldProps) {
   const { value, onChange, error } = useField(control, name);
+  const submit = use(SubmitContext);
   // With the ref, a failed save moves the focus to this field, and so scrolls it into view.
   const { ref } = useController({ control, name }).field;
   return (
     <TextField
       {...props}
       ref={ref}
+      {...(submit && { onSubmitEditing: submit, blurOnSubmit: false })}
       value={value}
       onChangeText={onChange as (text: string) => void}
       error={error ?? props.error}

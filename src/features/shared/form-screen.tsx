@@ -1,9 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Screen, type ScreenProps } from '@/ui/screen';
+import { SubmitContext } from './form-fields';
 import { useFinish } from './use-finish';
 
 type Props<Typed extends FieldValues, Parsed> = Pick<
@@ -40,7 +42,8 @@ export function FormScreen<Typed extends FieldValues, Parsed>(props: Props<Typed
         </>
       }
     >
-      {children}
+      {/* A phone's Return key is how its keyboard is put away, so it doesn't save. */}
+      <SubmitContext value={Platform.OS === 'web' ? save : null}>{children}</SubmitContext>
       {onDelete && (
         <Button
           kind="danger"

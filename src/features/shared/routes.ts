@@ -8,7 +8,7 @@ export type HelperTab = (typeof HELPER_TABS)[number];
 type HelperPage =
   | HelperTab
   | ('edit' | 'shift' | 'terms' | 'range' | 'swap')
-  | ('payment' | 'advance' | 'extra' | 'settle' | 'final')
+  | ('payment' | 'advance' | 'allocate' | 'repay' | 'extra' | 'settle' | 'final')
   | ('slip' | 'import');
 
 type Params = Record<string, string | undefined>;

@@ -1,0 +1,1 @@
+export { AllocateScreen as default } from '@/features/payments/recovery-screens';
