@@ -2,7 +2,7 @@ import type { Catalogue } from '../catalogue';
 
 export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'failures'> = {
   fields: {
-    invalid: 'यह मान नहीं चलेगा।',
+    invalid: 'यह जानकारी नहीं चलेगी।',
     amountMissing: 'रकम लिखें।',
     amountUnreadable: 'रकम अंकों में लिखें, जैसे 6,000 या 250.50।',
     amountTooPrecise: 'दशमलव के बाद ज़्यादा से ज़्यादा दो अंक लिखें।',
@@ -27,15 +27,15 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     notFound: 'वह रिकॉर्ड अब मौजूद नहीं है।',
     changedSince: 'तब से रिकॉर्ड बदल गए हैं, इसलिए कुछ नहीं किया गया। देखकर फिर कोशिश करें।',
     endBeforeJoin: 'आख़िरी दिन काम शुरू होने की तारीख़ से पहले नहीं हो सकता।',
-    onlyVersion: 'यही एक विवरण है, इसलिए हट नहीं सकता। इसे बदलें।',
+    onlyVersion: 'यही एक ब्योरा है, इसलिए हट नहीं सकता। इसे बदलें।',
     needsLastDay: 'पहले काम का आख़िरी दिन चुनें।',
     basisOnlyOnFirst: 'एक दिन का हिसाब लगाने का तरीका महीने की 1 तारीख़ से ही बदल सकता है।',
     basisNeedsFiveDays:
       'महीने के दिनों से हिसाब के लिए हफ़्ते में पाँच या ज़्यादा दिन काम चाहिए। महीने की 1 तारीख़ से काम के दिनों वाला हिसाब चुनें।',
-    datesInsideGap: 'ये तारीख़ें नौकरी के बीच के अंतराल से टकराती हैं। पहले अंतराल हटाएँ।',
+    datesInsideGap: 'ये तारीख़ें नौकरी के बीच के ब्रेक से टकराती हैं। पहले ब्रेक हटाएँ।',
     rejoinTooEarly: 'काम के आख़िरी दिन के बाद की तारीख़ चुनें।',
     rangeTooLong: 'एक बार में ज़्यादा से ज़्यादा एक साल चुनें।',
-    nothingToMark: 'इन तारीख़ों में बदलने के लिए कोई पाली नहीं है।',
+    nothingToMark: 'इन तारीख़ों में बदलने के लिए कोई शिफ़्ट नहीं है।',
     badSwap: 'एक छुट्टी का दिन और एक काम का दिन चुनें।',
     notLeftYet: 'आख़िरी हिसाब काम के आख़िरी दिन या उसके बाद हो सकता है।',
     noNextMonth: 'नौकरी अगले महीने से पहले ख़त्म है। इसे एडवांस मानें।',
@@ -52,7 +52,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
   questions: {
     replaceVersion: {
       title: '{{date}} की शर्तें बदल दें?',
-      message: 'उस तारीख़ से एक विवरण पहले से है। नया उसकी जगह लेगा।',
+      message: 'उस तारीख़ से एक ब्योरा पहले से है। नया उसकी जगह लेगा।',
       confirm: 'बदल दें',
     },
     overTwiceSalary: {
@@ -72,8 +72,8 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     },
     unmarkedShifts: {
       title: '{{month}} पक्का करें?',
-      message_one: '{{count}} पाली की हाज़िरी बाकी है। उसका पूरा पैसा मिलेगा।',
-      message_other: '{{count}} पालियों की हाज़िरी बाकी है। उनका पूरा पैसा मिलेगा।',
+      message_one: '{{count}} शिफ़्ट की हाज़िरी बाकी है। उसका पूरा पैसा मिलेगा।',
+      message_other: '{{count}} शिफ़्टों की हाज़िरी बाकी है। उनका पूरा पैसा मिलेगा।',
       confirm: 'फिर भी पक्का करें',
     },
     reopen: {
@@ -85,7 +85,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
   failures: {
     notSaved: 'सेव नहीं हुआ, और कुछ नहीं बदला। फिर कोशिश करें। ({{cause}})',
     diskFull: 'सेव नहीं हुआ: फ़ोन की जगह भर गई है। कुछ जगह खाली करके फिर कोशिश करें।',
-    writeFailed: 'सहेजा नहीं गया, और कुछ नहीं बदला। शायद डिवाइस की स्टोरेज भर गई है। ({{cause}})',
+    writeFailed: 'सेव नहीं हुआ, और कुछ नहीं बदला। शायद फ़ोन की जगह भर गई है। ({{cause}})',
     wontOpen: {
       title: 'हिसाब खुल नहीं रहा',
       message: 'आपके रिकॉर्ड न बदले गए हैं, न हटाए गए हैं। ऐप बंद करें, देखें कि फ़ोन में जगह है, और फिर कोशिश करें।',
@@ -96,7 +96,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     },
     newer: {
       title: 'ऐप अपडेट करें',
-      message: 'ये रिकॉर्ड ऐप के नए संस्करण से सेव हुए हैं। ये जैसे थे वैसे हैं, और ऐप अपडेट होने पर खुलेंगे।',
+      message: 'ये रिकॉर्ड ऐप के नए वर्ज़न से सेव हुए हैं। ये जैसे थे वैसे हैं, और ऐप अपडेट होने पर खुलेंगे।',
     },
     screen: {
       title: 'यह स्क्रीन नहीं खुल सकी',

@@ -37,7 +37,7 @@ export const common: Pick<
     chooseMonth: 'महिना निवडा',
     hour: 'तास',
     minute: 'मिनिट',
-    beforeNoon: 'दुपारच्या आधी',
+    beforeNoon: 'दुपारआधी',
     afterNoon: 'दुपारनंतर',
     overpaidBy: '{{amount}} जास्त दिले',
     discard: {

@@ -62,7 +62,7 @@ export const payments: Pick<Catalogue, 'payments'> = {
       empty: '{{month}} मध्ये जादा रक्कम नाही',
       emptyHint: 'जादा काम आणि बक्षीस महिन्याच्या पगारात धरले जाते.',
       locked: '{{month}} चा हिशोब पक्का आहे',
-      lockedHint: 'बदलण्यासाठी पगारात जाऊन तो पुन्हा उघडा.',
+      lockedHint: 'बदलण्यासाठी तो पगार टॅबमधून पुन्हा उघडा.',
     },
   },
 };

@@ -15,9 +15,9 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     badCharacter: 'यात सेव्ह न होणारे एक अक्षर आहे. पुन्हा लिहा.',
     badId: 'हा योग्य id नाही.',
     dateMissing: 'तारीख निवडा.',
-    badDate: 'ही खरी तारीख नाही.',
-    badMonth: 'हा खरा महिना नाही.',
-    badTime: 'ही खरी वेळ नाही.',
+    badDate: 'ही योग्य तारीख नाही.',
+    badMonth: 'हा योग्य महिना नाही.',
+    badTime: 'ही योग्य वेळ नाही.',
     badMembers: '1 ते 30 मधली पूर्ण संख्या लिहा.',
     weekdayMissing: 'किमान एक दिवस निवडा.',
     shiftMissing: 'सकाळ, संध्याकाळ किंवा दोन्ही निवडा.',
@@ -35,7 +35,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     datesInsideGap: 'या तारखा कामातल्या खंडाशी जुळत नाहीत. आधी तो खंड काढा.',
     rejoinTooEarly: 'कामाच्या शेवटच्या दिवसानंतरची तारीख निवडा.',
     rangeTooLong: 'एका वेळी जास्तीत जास्त एक वर्ष निवडा.',
-    nothingToMark: 'या तारखांना बदलण्यासारखी एकही पाळी नाही.',
+    nothingToMark: 'या तारखांना बदलण्यासारखी एकही खेप नाही.',
     badSwap: 'एक सुट्टीचा दिवस आणि एक कामाचा दिवस निवडा.',
     notLeftYet: 'शेवटचा हिशोब कामाच्या शेवटच्या दिवशी किंवा नंतर करता येतो.',
     noNextMonth: 'पुढच्या महिन्याआधीच काम संपते. हे उचल म्हणून ठेवा.',
@@ -72,8 +72,8 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     },
     unmarkedShifts: {
       title: '{{month}} पक्का करायचा?',
-      message_one: '{{count}} पाळीची नोंद बाकी आहे. तिचा पूर्ण पगार मिळेल.',
-      message_other: '{{count}} पाळ्यांची नोंद बाकी आहे. त्यांचा पूर्ण पगार मिळेल.',
+      message_one: '{{count}} खेपेची नोंद बाकी आहे. तिचा पूर्ण पगार मिळेल.',
+      message_other: '{{count}} खेपांची नोंद बाकी आहे. त्यांचा पूर्ण पगार मिळेल.',
       confirm: 'तरीही पक्का करा',
     },
     reopen: {
@@ -85,7 +85,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
   failures: {
     notSaved: 'सेव्ह झाले नाही, आणि काहीही बदलले नाही. पुन्हा प्रयत्न करा. ({{cause}})',
     diskFull: 'सेव्ह झाले नाही: फोनमधली जागा भरली आहे. थोडी जागा मोकळी करून पुन्हा प्रयत्न करा.',
-    writeFailed: 'जतन झाले नाही, आणि काहीही बदलले नाही. डिव्हाइसचे स्टोरेज भरले असावे. ({{cause}})',
+    writeFailed: 'सेव्ह झाले नाही, आणि काहीही बदलले नाही. फोनमधली जागा भरली असावी. ({{cause}})',
     wontOpen: {
       title: 'हिशोब उघडत नाही',
       message:
@@ -98,7 +98,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     newer: {
       title: 'ॲप अपडेट करा',
       message:
-        'या नोंदी ॲपच्या नव्या आवृत्तीने सेव्ह केल्या आहेत. त्या जशाच्या तशा आहेत, आणि ॲप अपडेट केल्यावर उघडतील.',
+        'या नोंदी ॲपच्या नव्या व्हर्जनने सेव्ह केल्या आहेत. त्या जशाच्या तशा आहेत, आणि ॲप अपडेट केल्यावर उघडतील.',
     },
     screen: {
       title: 'ही स्क्रीन उघडता आली नाही',

@@ -2,22 +2,22 @@ import type { Catalogue } from '../catalogue';
 
 export const reports: Pick<Catalogue, 'reports' | 'table' | 'pdf'> = {
   reports: {
-    title: 'अहवाल',
+    title: 'रिपोर्ट',
     link: 'PDF किंवा CSV',
     shareSlip: 'पावती पाठवा',
     helper: 'मदतनीस',
-    empty: 'अजून अहवाल नाही',
+    empty: 'अजून रिपोर्ट नाही',
     emptyHint: 'मदतनीस जोडा, मग त्यांचा हिशोब आणि हजेरी इथे मिळेल.',
     statement: 'पगाराचा हिशोब',
-    withNotes: 'पाळ्यांच्या टिपाही छापा',
+    withNotes: 'खेपांच्या टिपाही छापा',
     createPdf: 'PDF तयार करा',
     attendance: 'हजेरी',
-    withDetails: 'माणसे, काम आणि जेवणही जोडा',
+    withDetails: 'माणसे, काम आणि स्वयंपाकही जोडा',
     exportCsv: 'CSV काढा',
     preparing: 'तयार होत आहे…',
     failed: 'फाइल तयार झाली नाही किंवा पाठवता आली नाही: {{cause}}. पुन्हा प्रयत्न करा.',
     year: '{{year}} मध्ये {{name}}',
-    householdYear: 'संपूर्ण घराचे वर्ष',
+    householdYear: 'सगळ्या घराचा वर्षाचा हिशोब',
   },
   table: {
     tab: 'तक्ता',
@@ -37,7 +37,7 @@ export const reports: Pick<Catalogue, 'reports' | 'table' | 'pdf'> = {
     },
     notes: 'टिपा',
     work: 'केलेले काम',
-    food: 'केलेले जेवण',
+    food: 'केलेला स्वयंपाक',
   },
   pdf: {
     draft: 'कच्चा हिशोब',
@@ -58,7 +58,7 @@ export const reports: Pick<Catalogue, 'reports' | 'table' | 'pdf'> = {
     left: 'बाकी',
     advanceLeft: '{{date}} रोजी उचल बाकी',
     helperSigns: 'मदतनिसाची सही किंवा अंगठा',
-    employerSigns: 'घरमालकाची सही',
+    employerSigns: 'देणाऱ्याची सही',
     madeOn: '{{date}} रोजी Helper Ledger मधून तयार केले',
   },
 };

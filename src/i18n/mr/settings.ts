@@ -8,6 +8,6 @@ export const settings: Pick<Catalogue, 'settings'> = {
     light: 'फिकट',
     dark: 'गडद',
     privacy: 'अकाउंट, जाहिराती, ट्रॅकिंग काही नाही. तुमच्या नोंदी याच फोनमध्ये राहतात.',
-    version: '{{app}}, आवृत्ती {{version}}',
+    version: '{{app}}, व्हर्जन {{version}}',
   },
 };

@@ -28,7 +28,7 @@ export const settling: Pick<Catalogue, 'settle' | 'final'> = {
     roundUp: 'नेमकी किंवा वरची गोल रक्कम',
     staysOverpaid: 'वरचे {{amount}} जास्त दिलेले दिसतील.',
     willLock: '{{month}} पक्का होईल. तो पुन्हा उघडता येतो.',
-    staysOpen: '{{month}} संपेपर्यंत खुला राहील.',
+    staysOpen: '{{month}} संपेपर्यंत चालू राहील.',
     unusedLeave: '{{month}} ची उरलेली रजा: {{amount}}',
     use: 'वापरा',
     leaveUsed: 'खाड्याऐवजी पगारी रजा लावली',

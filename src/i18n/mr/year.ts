@@ -3,7 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const year: Pick<Catalogue, 'year'> = {
   year: {
     title: 'वर्ष',
-    whose: 'कोणाचे वर्ष',
+    whose: 'कोणाचा हिशोब',
     household: 'सगळे घर',
     empty: '{{year}} मध्ये काही नोंद नाही',
     emptyHint: 'हजेरी किंवा पगाराची नोंद झाली की महिने इथे दिसतील.',
@@ -18,7 +18,7 @@ export const year: Pick<Catalogue, 'year'> = {
     notOver: 'महिना चालू आहे',
     notCounted: 'फक्त हजेरी, पगार धरलेला नाही',
     payChart: 'दर महिन्याचा पगार',
-    attendanceChart: 'दर महिन्याच्या पाळ्या',
+    attendanceChart: 'दर महिन्याच्या खेपा',
     settled: 'दिले किंवा उचलीतून',
     paidOff: 'सुट्टी, कपात नाही',
     months: 'महिन्यानुसार',
