@@ -32,6 +32,8 @@ module.exports = defineConfig([
     ),
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  // This rule is about Metro's inlining, and Node runs the command as it is.
+  { files: ['bin/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { rules: { 'no-empty': 'error' } },
   {
@@ -45,6 +47,13 @@ module.exports = defineConfig([
         {
           globals: ['crypto', 'document', 'window', 'navigator', 'localStorage', ...NETWORK],
           checkGlobalObject: true,
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "MemberExpression[property.name='Intl']",
+          message: 'Name Intl directly, so that what Hermes lacks can be checked.',
         },
       ],
       'no-restricted-properties': [

@@ -73,7 +73,10 @@ test('a form is filled in from the keyboard, and Enter saves it', async ({ page 
   await expect(salary).toBeFocused();
   await page.keyboard.type('9000');
 
-  const [evening, sunday] = [control(page, 'radio', 'Evening'), control(page, 'checkbox', 'Sunday')];
+  const [evening, sunday] = [
+    control(page, 'radio', 'Evening'),
+    control(page, 'checkbox', 'Sunday'),
+  ];
   await press(page, evening, 'Enter');
   await expect(evening).toBeChecked();
   await press(page, sunday, 'Space');

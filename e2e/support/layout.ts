@@ -37,7 +37,9 @@ export function layoutFaults() {
   for (const text of shown('[dir=auto]:not(input, textarea)')) {
     const box = text.getBoundingClientRect();
     // The table scrolls sideways, and a long title or note ends in an ellipsis.
-    const bounds = text.closest('[role=cell], [role=gridcell], [role=columnheader], [role=rowheader]');
+    const bounds = text.closest(
+      '[role=cell], [role=gridcell], [role=columnheader], [role=rowheader]',
+    );
     const isAbridged = getComputedStyle(text).textOverflow === 'ellipsis';
     if (!isAbridged && text.scrollWidth > text.clientWidth + 1) report('clipped', text);
     if (!bounds && (box.left < 0 || box.right > innerWidth + 0.5)) report('off the screen', text);
