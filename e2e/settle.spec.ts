@@ -141,6 +141,8 @@ test('a payment’s amount follows its month, and a deleted advance leads back t
   await tap(page, 'Save');
 
   await tap(page, /^₹4,000 on 1 June/);
+  // The screen beneath has an Edit button too.
+  await expect(page.getByTestId('advance-left')).toBeVisible();
   await tap(page, 'Edit');
   await tap(page, 'Delete');
   await expect(page.getByText('Nothing paid for July 2026 yet')).toBeVisible();

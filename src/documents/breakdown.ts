@@ -1,17 +1,12 @@
 // A statement's figures in words.
-import { rupees, rupeesExact } from '../domain/money';
+import { rupeesExact } from '../domain/money';
 import type { Figures } from '../domain/snapshot';
 import type { Statement } from '../domain/statement';
 import { STATUSES } from '../domain/vocabulary';
 import type { Words } from '../i18n/words';
+import { signed, sumText } from './sum-text';
 
 type Line = { key: string; label: string; value: string; notes: string[]; strong?: boolean };
-
-/** The sum as it would be keyed into a calculator. */
-const sumText = ({ monthlyPaise, count, divisor, amountPaise }: Figures['baseLines'][number]) =>
-  `${rupees(monthlyPaise)} × ${count} ÷ ${divisor} = ${rupeesExact(amountPaise)}`;
-
-const signed = (paise: number) => (paise > 0 ? '+' : '') + rupeesExact(paise);
 
 function baseNotes({ t }: Words, figures: Figures) {
   const { rates, baseLines, baseAdjustment } = figures;

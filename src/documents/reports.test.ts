@@ -5,8 +5,8 @@ import { finaliseMonth, reopenMonth } from '../ledger/commands/periods';
 import { saveShift } from '../ledger/commands/save-shift';
 import { NO_DETAILS } from '../domain/marking';
 import { csvOf } from './csv';
-import { html, multiline } from './html';
-import { statementPage } from './pdf';
+import { html, multiline } from './pdf/html';
+import { statementPage } from './pdf/statement';
 
 const today = '2026-07-03';
 const textOf = (page) =>

@@ -6,7 +6,7 @@ import { sumOf, totalPaise } from '../domain/lists';
 import { english } from '../i18n/words';
 import { repayAdvance } from '../ledger/commands/advances';
 import { yearQuery } from '../ledger/queries/year';
-import { yearPdfOf } from './year-pdf';
+import { yearPdfOf } from './pdf/year-payments';
 
 const textOf = (page) =>
   page

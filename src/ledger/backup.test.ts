@@ -5,7 +5,7 @@ import { largeBackup } from '@test/large-backup';
 import { testLedger } from '@test/ledger';
 import fc from 'fast-check';
 import { readdirSync } from 'node:fs';
-import { readBackup } from '../documents/backup-reader';
+import { readBackup } from '../documents/backup/reader';
 import { statementOf } from '../domain/statement';
 import { TABLE_NAMES } from '../storage/rows';
 import { deleteHelper } from './commands/delete-helper';

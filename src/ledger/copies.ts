@@ -5,7 +5,7 @@ import {
   nextCopyName,
   supersededBy,
   type CopyReason,
-} from '../documents/copy-names';
+} from '../documents/backup/copy-names';
 import { localDayOf } from '../domain/calendar';
 import { deleteFile, writeInFolder } from '../platform/backup-file';
 import { now } from '../platform/clock';

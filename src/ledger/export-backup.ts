@@ -1,4 +1,4 @@
-import { writeBackup, type TableTexts } from '../documents/backup-writer';
+import { writeBackup, type TableTexts } from '../documents/backup/writer';
 import type { Connection } from '../storage/connection';
 import { pagesOf, revisionOf } from '../storage/dump';
 import { TABLE_NAMES } from '../storage/rows';

@@ -5,7 +5,7 @@ import { sqliteControl } from '@test/stand-ins/expo-sqlite-native';
 import { sql } from 'drizzle-orm';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
-import { readBackup } from '../documents/backup-reader';
+import { readBackup } from '../documents/backup/reader';
 import { failureText } from '../i18n/problems';
 import { english } from '../i18n/words';
 import { migrate } from '../storage/migrate';

@@ -1,5 +1,5 @@
 // The heavy part of backup and restore. Home offers both, so it is loaded only when one is used.
-import { readingSteps } from '@/documents/backup-reader';
+import { readingSteps } from '@/documents/backup/reader';
 import type { OnProgress } from '@/ledger/export-backup';
 
 export { noteBackup } from '@/ledger/commands/backup-status';

@@ -1,4 +1,4 @@
-import type { BackupProblem } from '@/documents/backup-format';
+import type { BackupProblem } from '@/documents/backup/format';
 import { isMonth } from '@/domain/calendar';
 import type { Words } from '@/i18n/words';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { BACKUP_TYPE } from '@/documents/backup-writer';
-import type { Copy } from '@/documents/copy-names';
+import { BACKUP_TYPE } from '@/documents/backup/writer';
+import type { Copy } from '@/documents/backup/copy-names';
 import { causeOf } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { loadCopies } from '@/ledger/open-ledger';

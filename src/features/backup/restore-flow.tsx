@@ -1,4 +1,4 @@
-import type { Summary } from '@/documents/backup-format';
+import type { Summary } from '@/documents/backup/format';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { BACKUP_TYPE, backupNameAt } from '@/documents/backup-writer';
+import { BACKUP_TYPE, backupNameAt } from '@/documents/backup/writer';
 import { causeOf } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { now } from '@/platform/clock';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import type { BackupFile, BackupProblem, Summary } from '@/documents/backup-format';
-import { MOST_BACKUP_BYTES } from '@/documents/backup-writer';
+import type { BackupFile, BackupProblem, Summary } from '@/documents/backup/format';
+import { MOST_BACKUP_BYTES } from '@/documents/backup/writer';
 import { causeOf, failureText } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import type { RestorePreview } from '@/ledger/queries/restore-preview';

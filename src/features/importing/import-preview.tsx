@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { Reading } from '@/documents/csv-reader';
-import { runsOf, type ImportPlan } from '@/documents/import-plan';
+import type { Reading } from '@/documents/import/reader';
+import { runsOf, type ImportPlan } from '@/documents/import/plan';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Card, Column } from '@/ui/layout';

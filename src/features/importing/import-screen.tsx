@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { Entry } from '@/documents/csv-cells';
-import { DATE_ORDERS } from '@/documents/csv-dates';
-import { planImport, spanOf } from '@/documents/import-plan';
+import type { Entry } from '@/documents/import/cells';
+import { DATE_ORDERS } from '@/documents/import/dates';
+import { planImport, spanOf } from '@/documents/import/plan';
 import { causeOf } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { importAttendance } from '@/ledger/commands/import-attendance';

@@ -1,4 +1,4 @@
-import type { ImportedShift, SkippedRows } from '@/documents/import-plan';
+import type { ImportedShift, SkippedRows } from '@/documents/import/plan';
 import { choreText } from '@/documents/table';
 import { monthOf } from '@/domain/calendar';
 import type { ShiftDetails } from '@/domain/marking';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import type { DateOrder } from '@/documents/csv-dates';
-import { MOST_CSV_BYTES, readAttendance, type Reading } from '@/documents/csv-reader';
-import type { FileProblem } from '@/documents/csv-sheet';
+import type { DateOrder } from '@/documents/import/dates';
+import { MOST_CSV_BYTES, readAttendance, type Reading } from '@/documents/import/reader';
+import type { FileProblem } from '@/documents/import/sheet';
 import { LANGUAGES } from '@/domain/vocabulary';
 import { causeOf } from '@/i18n/problems';
 import { loadWords } from '@/i18n/words';

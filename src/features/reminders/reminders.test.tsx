@@ -4,7 +4,7 @@ import { AppState, Linking, Platform } from 'react-native';
 import { testLedger } from '@test/ledger';
 import { renderApp } from '@test/render-app';
 import { phone } from '@test/stand-ins/packages/expo-notifications';
-import { readBackup } from '@/documents/backup-reader';
+import { readBackup } from '@/documents/backup/reader';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { english } from '@/i18n/words';
 import { restore } from '@/ledger/commands/restore';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { csvOf } from '@/documents/csv';
 import { fileNameOf } from '@/documents/file-name';
-import { statementPage } from '@/documents/pdf';
+import { statementPage } from '@/documents/pdf/statement';
 import type { Month } from '@/domain/calendar';
 import type { Statement } from '@/domain/statement';
 import { useWords } from '@/i18n/use-words';

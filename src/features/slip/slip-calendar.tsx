@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import type { Slip } from '@/documents/slip';
-import type { SlipDay } from '@/documents/slip-calendar';
+import type { Slip } from '@/documents/slip/slip';
+import type { SlipDay } from '@/documents/slip/calendar';
 import { dayNumberOf } from '@/domain/calendar';
 import { useWords } from '@/i18n/use-words';
 import { Column, layout, Row } from '@/ui/layout';

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useRef, type ComponentRef } from 'react';
 import { View } from 'react-native';
 import { fileNameOf } from '@/documents/file-name';
-import { slipOf, type SlipSource } from '@/documents/slip';
+import { slipOf, type SlipSource } from '@/documents/slip/slip';
 import { useWords, WordsContext } from '@/i18n/use-words';
 import { slipQuery } from '@/ledger/queries/slip';
 import { shareFile } from '@/platform/share';

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, type ViewProps } from 'react-native';
-import type { Slip } from '@/documents/slip';
-import type { SlipLine } from '@/documents/slip-pay';
+import type { Slip } from '@/documents/slip/slip';
+import type { SlipLine } from '@/documents/slip/pay';
 import { signed } from '@/documents/sum-text';
 import { rupees, rupeesExact } from '@/domain/money';
 import { useWords } from '@/i18n/use-words';

@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { fileNameOf } from '@/documents/file-name';
 import type { Year } from '@/documents/year';
-import { yearPdfOf } from '@/documents/year-pdf';
+import { yearPdfOf } from '@/documents/pdf/year-payments';
 import { useWords } from '@/i18n/use-words';
 import { sharePdf } from '@/platform/print';
 import { Button } from '@/ui/button';

@@ -1,5 +1,5 @@
-import type { Entry } from '../../documents/csv-cells';
-import { planImport, spanOf } from '../../documents/import-plan';
+import type { Entry } from '../../documents/import/cells';
+import { planImport, spanOf } from '../../documents/import/plan';
 import type { Language } from '../../domain/vocabulary';
 import type { Command } from '../command';
 import { loadBook } from '../load';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Backup } from '../../documents/backup-format';
+import type { Backup } from '../../documents/backup/format';
 import { sumOf } from '../../domain/lists';
 import { putRows, TABLE_NAMES } from '../../storage/rows';
 import * as tables from '../../storage/schema';

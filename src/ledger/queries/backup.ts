@@ -1,4 +1,4 @@
-import type { Backup, Tables } from '../../documents/backup-format';
+import type { Backup, Tables } from '../../documents/backup/format';
 import { TABLE_NAMES } from '../../storage/rows';
 import * as tables from '../../storage/schema';
 import type { Query } from '../command';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { BackupFile, Summary } from '../../documents/backup-format';
+import type { BackupFile, Summary } from '../../documents/backup/format';
 import type { Day } from '../../domain/calendar';
 import type { TableName } from '../../domain/records';
 import type { Db } from '../../storage/connection';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { SlipSource } from '../../documents/slip';
+import type { SlipSource } from '../../documents/slip/slip';
 import { advancesIn } from '../../domain/advances';
 import type { Month } from '../../domain/calendar';
 import type { Query } from '../command';

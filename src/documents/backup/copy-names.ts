@@ -1,6 +1,6 @@
 // All that is known of an automatic copy is in its name, so the list needs no index to go stale.
-import type { Day } from '../domain/calendar';
-import { FORMAT, stampOf } from './backup-writer';
+import type { Day } from '../../domain/calendar';
+import { FORMAT, stampOf } from './writer';
 
 /** How many copies are kept for each reason. One kind never pushes out another. */
 export const KEPT = { daily: 7, restore: 3, import: 3, delete: 3, migration: 3 };

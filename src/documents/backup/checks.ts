@@ -1,6 +1,6 @@
 // What must hold between the fields and records of a backup. Every check takes linear time.
-import type { Records, TableName } from '../domain/records';
-import type { BackupProblem, Tables } from './backup-format';
+import type { Records, TableName } from '../../domain/records';
+import type { BackupProblem, Tables } from './format';
 
 type Fault = Omit<BackupProblem, 'at'> | false;
 type Check<Row> = (row: Row) => Fault;

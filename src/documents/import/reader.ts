@@ -1,10 +1,10 @@
 // Reads a spreadsheet's attendance. What it would change in the ledger is for import-plan.ts.
-import { weekdayOf } from '../domain/calendar';
-import type { Words } from '../i18n/words';
-import { entriesOf, type Entry, type Skip } from './csv-cells';
-import { dateOrderOf, readDate, type DatedRow, type DateOrder } from './csv-dates';
-import { readSheet, type FileProblem, type SheetRow } from './csv-sheet';
-import { keyOf, vocabularyOf, type Heading } from './csv-vocabulary';
+import { weekdayOf } from '../../domain/calendar';
+import type { Words } from '../../i18n/words';
+import { entriesOf, type Entry, type Skip } from './cells';
+import { dateOrderOf, readDate, type DatedRow, type DateOrder } from './dates';
+import { readSheet, type FileProblem, type SheetRow } from './sheet';
+import { keyOf, vocabularyOf, type Heading } from './vocabulary';
 
 export const MOST_CSV_BYTES = 10 * 1024 * 1024;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { instant } from '../domain/fields';
-import * as records from '../domain/records';
-import { FORMAT, VERSION } from './backup-writer';
+import { instant } from '../../domain/fields';
+import * as records from '../../domain/records';
+import { FORMAT, VERSION } from './writer';
 
 export const RECORD_SCHEMAS = {
   helpers: records.helperSchema,

@@ -1,4 +1,4 @@
-import type { Language } from '../domain/vocabulary';
+import type { Language } from '../../domain/vocabulary';
 
 /** Markup that is safe to print. Only `html` and `a4Page` make it, so text can't pass for it. */
 class Markup {

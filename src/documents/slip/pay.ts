@@ -1,11 +1,11 @@
 // The slip's lines for what she earned. They add up to the statement's `payable`.
-import type { Day } from '../domain/calendar';
-import { groupedBy, totalPaise } from '../domain/lists';
-import { rupees, type Paise } from '../domain/money';
-import { slotsOf, type Statement } from '../domain/statement';
-import { SHIFTS, type Status } from '../domain/vocabulary';
-import type { Words } from '../i18n/words';
-import { signed, sumText } from './sum-text';
+import type { Day } from '../../domain/calendar';
+import { groupedBy, totalPaise } from '../../domain/lists';
+import { rupees, type Paise } from '../../domain/money';
+import { slotsOf, type Statement } from '../../domain/statement';
+import { SHIFTS, type Status } from '../../domain/vocabulary';
+import type { Words } from '../../i18n/words';
+import { signed, sumText } from '../sum-text';
 
 export type SlipLine = {
   label: string;

@@ -1,10 +1,10 @@
 // The words that an imported sheet may use: the app's own in every language, and what people type.
-import { twoDigits } from '../domain/calendar';
-import { withLatinDigits } from '../domain/money';
-import type { SlotState } from '../domain/statement';
-import { CHORES, SHIFTS, STATUSES, WEEKDAYS, type Shift } from '../domain/vocabulary';
-import type { Words } from '../i18n/words';
-import { columnsOf, type ColumnMeaning } from './table';
+import { twoDigits } from '../../domain/calendar';
+import { withLatinDigits } from '../../domain/money';
+import type { SlotState } from '../../domain/statement';
+import { CHORES, SHIFTS, STATUSES, WEEKDAYS, type Shift } from '../../domain/vocabulary';
+import type { Words } from '../../i18n/words';
+import { columnsOf, type ColumnMeaning } from '../table';
 
 export type Heading = {
   field: ColumnMeaning['field'] | 'shift' | 'helper';
@@ -18,14 +18,14 @@ export type Vocabulary = ReturnType<typeof vocabularyOf>;
 const HEADINGS: Record<Heading['field'], string> = {
   date: 'date, dt, तारीख, दिनांक',
   weekday: 'weekday, day, day of week, दिन, दिवस',
-  shift: 'shift, पाली, पाळी',
+  shift: 'shift, शिफ़्ट, पाली, पाळी, खेप',
   helper: 'name, helper, नाम, नाव, हेल्पर, मदतनीस',
   status: 'status, attendance, present, P/A, present/absent, हाजिरी, हजेरी, उपस्थिति, उपस्थिती, स्थिति',
   arrival: 'arrival, arrival time, time, in time, time in, समय, वेळ',
-  members: 'members, member count, सदस्य, माणसे',
+  members: 'members, member count, सदस्य, लोग, माणसे',
   notes: 'notes, note, remarks, remark, comments, comment, नोट, टिप्पणी, टीप, शेरा',
   work: 'work, work done, work completed, काम',
-  food: 'food, food prepared, खाना, जेवण',
+  food: 'food, food prepared, खाना, जेवण, केलेले जेवण',
 };
 
 // "Leave", "off", "छुट्टी", X, H and 0 are left out on purpose: each may or may not cut her pay.

@@ -1,8 +1,8 @@
-import { dayNumberOf, weeksOf } from '../domain/calendar';
-import { GLYPHS } from '../domain/glyphs';
-import { dayIn, slotsOf, type SlotState, type Statement } from '../domain/statement';
-import { SHIFTS, STATUSES, WEEKDAYS } from '../domain/vocabulary';
-import type { Words } from '../i18n/words';
+import { dayNumberOf, weeksOf } from '../../domain/calendar';
+import { GLYPHS } from '../../domain/glyphs';
+import { dayIn, slotsOf, type SlotState, type Statement } from '../../domain/statement';
+import { SHIFTS, STATUSES, WEEKDAYS } from '../../domain/vocabulary';
+import type { Words } from '../../i18n/words';
 import { html } from './html';
 
 // An unpaid shift is the one solid black mark, so that it stands out on a photocopy too.

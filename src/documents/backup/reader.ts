@@ -1,7 +1,7 @@
 import type { z } from 'zod';
-import { isDay, isMonth, monthOf } from '../domain/calendar';
-import type { TableName } from '../domain/records';
-import { firstProblemIn } from './backup-checks';
+import { isDay, isMonth, monthOf } from '../../domain/calendar';
+import type { TableName } from '../../domain/records';
+import { firstProblemIn } from './checks';
 import {
   envelopeSchema,
   RECORD_SCHEMAS,
@@ -9,8 +9,8 @@ import {
   type BackupFile,
   type BackupProblem,
   type Summary,
-} from './backup-format';
-import { FORMAT, VERSION } from './backup-writer';
+} from './format';
+import { FORMAT, VERSION } from './writer';
 
 export type Reading = { backup: BackupFile; summary: Summary } | { problem: BackupProblem };
 type Unchecked = Record<string, unknown> | null | undefined;

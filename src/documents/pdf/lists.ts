@@ -1,10 +1,10 @@
 // The statement's lists: extras, payments, advances and notes.
-import { allocatedTo } from '../domain/advances';
-import type { Day } from '../domain/calendar';
-import { rupeesExact, type Paise } from '../domain/money';
-import type { Payment } from '../domain/records';
-import { paidMonthOf, slotsOf, type Statement } from '../domain/statement';
-import type { Words } from '../i18n/words';
+import { allocatedTo } from '../../domain/advances';
+import type { Day } from '../../domain/calendar';
+import { rupeesExact, type Paise } from '../../domain/money';
+import type { Payment } from '../../domain/records';
+import { paidMonthOf, slotsOf, type Statement } from '../../domain/statement';
+import type { Words } from '../../i18n/words';
 import { html, multiline, type Html } from './html';
 
 export const LISTS_CSS = `

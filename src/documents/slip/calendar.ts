@@ -1,6 +1,6 @@
-import type { Day } from '../domain/calendar';
-import type { Slot, SlotState, Statement, StatementDay } from '../domain/statement';
-import { STATUSES } from '../domain/vocabulary';
+import type { Day } from '../../domain/calendar';
+import type { Slot, SlotState, Statement, StatementDay } from '../../domain/statement';
+import { STATUSES } from '../../domain/vocabulary';
 
 type SlipMark = Pick<Slot, 'shift' | 'state'>;
 export type SlipDay = { date: Day; marks: SlipMark[] };

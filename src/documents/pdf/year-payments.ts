@@ -1,13 +1,13 @@
 // The year's payments on paper, for her to sign. The household's notes stay off it.
-import { sortedBy, totalPaise } from '../domain/lists';
-import { rupeesExact, type Paise } from '../domain/money';
-import type { Payment } from '../domain/records';
-import { paidMonthOf } from '../domain/statement';
-import { PAYMENT_TYPES } from '../domain/vocabulary';
-import type { Words } from '../i18n/words';
-import { handoversOf } from './handovers';
+import { sortedBy, totalPaise } from '../../domain/lists';
+import { rupeesExact, type Paise } from '../../domain/money';
+import type { Payment } from '../../domain/records';
+import { paidMonthOf } from '../../domain/statement';
+import { PAYMENT_TYPES } from '../../domain/vocabulary';
+import type { Words } from '../../i18n/words';
+import { handoversOf } from '../handovers';
 import { a4Page, html } from './html';
-import { paidAs, type HelperYear, type Tally, type Year } from './year';
+import { paidAs, type HelperYear, type Tally, type Year } from '../year';
 
 const CSS = `
   section + section { break-before: page; page-break-before: always; }

@@ -1,12 +1,12 @@
 // The month's statement as an A4 page, to print and hand over.
-import { localDayOf, type Day } from '../domain/calendar';
-import { rupeesExact } from '../domain/money';
-import type { Statement } from '../domain/statement';
-import type { Words } from '../i18n/words';
-import { balanceLineOf, breakdownOf, countsOf } from './breakdown';
+import { localDayOf, type Day } from '../../domain/calendar';
+import { rupeesExact } from '../../domain/money';
+import type { Statement } from '../../domain/statement';
+import type { Words } from '../../i18n/words';
+import { balanceLineOf, breakdownOf, countsOf } from '../breakdown';
 import { a4Page, html } from './html';
-import { CALENDAR_CSS, calendarOf } from './pdf-calendar';
-import { advancesOf, extrasOf, LISTS_CSS, notesOf, paymentsOf } from './pdf-lists';
+import { CALENDAR_CSS, calendarOf } from './calendar';
+import { advancesOf, extrasOf, LISTS_CSS, notesOf, paymentsOf } from './lists';
 
 const CSS = `
   header { display: flex; gap: 16pt; justify-content: space-between; align-items: flex-end;

@@ -1,5 +1,5 @@
-import { localDayOf, localTimeOf } from '../domain/calendar';
-import type { Settings, TableName } from '../domain/records';
+import { localDayOf, localTimeOf } from '../../domain/calendar';
+import type { Settings, TableName } from '../../domain/records';
 
 export const FORMAT = 'helper-ledger';
 export const VERSION = 1;

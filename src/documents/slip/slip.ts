@@ -1,15 +1,15 @@
 // The slip that a helper is given for a month. It holds nothing that the household typed but her name.
-import type { Advance } from '../domain/advances';
-import { yearOf, type Day, type Month } from '../domain/calendar';
-import { groupedBy, sumOf, totalPaise } from '../domain/lists';
-import { rupeesExact } from '../domain/money';
-import type { Payment } from '../domain/records';
-import { paidMonthOf, type Statement } from '../domain/statement';
-import type { Words } from '../i18n/words';
-import { handoversOf } from './handovers';
-import { slipAdvanceOf } from './slip-advance';
-import { slipCalendarOf } from './slip-calendar';
-import { earningLinesOf, type SlipLine } from './slip-pay';
+import type { Advance } from '../../domain/advances';
+import { yearOf, type Day, type Month } from '../../domain/calendar';
+import { groupedBy, sumOf, totalPaise } from '../../domain/lists';
+import { rupeesExact } from '../../domain/money';
+import type { Payment } from '../../domain/records';
+import { paidMonthOf, type Statement } from '../../domain/statement';
+import type { Words } from '../../i18n/words';
+import { handoversOf } from '../handovers';
+import { slipAdvanceOf } from './advance';
+import { slipCalendarOf } from './calendar';
+import { earningLinesOf, type SlipLine } from './pay';
 
 /** A statement, with every advance that she ever had, and the day on which both were read. */
 export type SlipSource = { statement: Statement; advances: Advance[]; today: Day };

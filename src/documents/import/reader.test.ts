@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { LANGUAGES } from '../domain/vocabulary';
-import { loadWords } from '../i18n/words';
-import { readAttendance } from './csv-reader';
+import { LANGUAGES } from '../../domain/vocabulary';
+import { loadWords } from '../../i18n/words';
+import { readAttendance } from './reader';
 
 let languages;
 beforeAll(async () => (languages = await Promise.all(LANGUAGES.map(loadWords))));

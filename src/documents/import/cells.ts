@@ -1,9 +1,9 @@
 // The values of an imported row's cells.
-import { twoDigits, type Day } from '../domain/calendar';
-import { LIMITS, type Shift, type Status } from '../domain/vocabulary';
-import type { SheetRow } from './csv-sheet';
-import { keyOf, plainDigits, type Vocabulary } from './csv-vocabulary';
-import { splitShifts, tidy } from './shift-text';
+import { twoDigits, type Day } from '../../domain/calendar';
+import { LIMITS, type Shift, type Status } from '../../domain/vocabulary';
+import type { SheetRow } from './sheet';
+import { keyOf, plainDigits, type Vocabulary } from './vocabulary';
+import { splitShifts, tidy } from '../shift-text';
 
 /** Something left out of an import. Each code is a key of `importing.skips`. */
 export type Skip = {

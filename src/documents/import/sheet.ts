@@ -1,6 +1,6 @@
 // Splits a CSV file into rows of cells whose columns are known.
 import Papa from 'papaparse';
-import type { Heading, Vocabulary } from './csv-vocabulary';
+import type { Heading, Vocabulary } from './vocabulary';
 
 /** Why nothing can be read from a file. Each code is a key of `importing.problems`. */
 export type FileProblem = {

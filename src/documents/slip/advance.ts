@@ -1,9 +1,9 @@
-import type { Advance } from '../domain/advances';
-import { addMonths, firstDayOf, lastDayOf, monthOf, type Day } from '../domain/calendar';
-import { byDate, groupedBy, sumOf, totalPaise } from '../domain/lists';
-import type { Statement } from '../domain/statement';
-import type { Words } from '../i18n/words';
-import type { SlipLine } from './slip-pay';
+import type { Advance } from '../../domain/advances';
+import { addMonths, firstDayOf, lastDayOf, monthOf, type Day } from '../../domain/calendar';
+import { byDate, groupedBy, sumOf, totalPaise } from '../../domain/lists';
+import type { Statement } from '../../domain/statement';
+import type { Words } from '../../i18n/words';
+import type { SlipLine } from './pay';
 
 /**
  * What she owed before the month, what has changed it and what is left, or null if there is nothing

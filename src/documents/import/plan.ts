@@ -1,15 +1,15 @@
 // What a file's entries would do to a helper's attendance. The preview shows it, and the command
 // carries it out.
-import type { Book } from '../domain/book';
-import { earlier, later, monthOf, type Day } from '../domain/calendar';
-import { isEmployed, shiftsOf, versionOn } from '../domain/contract';
-import { groupedBy } from '../domain/lists';
-import type { Marking, ShiftDetails } from '../domain/marking';
-import type { Mark } from '../domain/records';
-import { byShift, shiftKey } from '../domain/statement';
-import { LIMITS, type Language, type Shift } from '../domain/vocabulary';
-import { namesIn, type Entry, type Skip } from './csv-cells';
-import { tidy } from './shift-text';
+import type { Book } from '../../domain/book';
+import { earlier, later, monthOf, type Day } from '../../domain/calendar';
+import { isEmployed, shiftsOf, versionOn } from '../../domain/contract';
+import { groupedBy } from '../../domain/lists';
+import type { Marking, ShiftDetails } from '../../domain/marking';
+import type { Mark } from '../../domain/records';
+import { byShift, shiftKey } from '../../domain/statement';
+import { LIMITS, type Language, type Shift } from '../../domain/vocabulary';
+import { namesIn, type Entry, type Skip } from './cells';
+import { tidy } from '../shift-text';
 
 export type ImportedShift = Marking & {
   row: number;

@@ -7,8 +7,8 @@ import {
   twoDigits,
   weekdayOf,
   type Day,
-} from '../domain/calendar';
-import { plainDigits, type Vocabulary } from './csv-vocabulary';
+} from '../../domain/calendar';
+import { plainDigits, type Vocabulary } from './vocabulary';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
