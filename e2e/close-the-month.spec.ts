@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { addHelper, amount, choose, markDay, openAt, openTab, tap, type } from './support/app';
+import { addHelper, amount, markDay, openAt, openTab, tap, type } from './support/app';
+import { advanceAndOverpayment } from './support/checks';
 
 async function finaliseJune(page) {
   await openAt(page, '2026-06-30T09:00:00');
@@ -42,20 +43,5 @@ test('acceptance check 6: a finalised day is read-only until the month is reopen
   await expect(amount(page, 'deduction')).toHaveText('−₹115.38');
 });
 
-test('acceptance check 7: an advance, a part payment and an overpayment', async ({ page }) => {
-  await openAt(page, '2026-06-30T09:00:00');
-  await addHelper(page);
-  const pay = async (typed, ...choices) => {
-    await openTab(page, 'Payments');
-    await tap(page, 'Add payment');
-    for (const choice of choices) await choose(page, choice);
-    await type(page, 'Amount', typed);
-    await tap(page, 'Save');
-    await openTab(page, 'Salary');
-  };
-  await pay('1000', 'Advance', 'This month');
-  await pay('4000', 'UPI');
-  await expect(amount(page, 'balance')).toHaveText('₹1,000.00');
-  await pay('1500');
-  await expect(amount(page, 'balance')).toHaveText('Overpaid by ₹500.00');
-});
+test('acceptance check 7: an advance, a part payment and an overpayment', ({ page }) =>
+  advanceAndOverpayment(page));

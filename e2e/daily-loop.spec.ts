@@ -10,6 +10,7 @@ import {
   tap,
   type,
 } from './support/app';
+import { twoUnpaidShifts } from './support/checks';
 
 const END_OF_JUNE = '2026-06-30T09:00:00';
 
@@ -22,14 +23,7 @@ test('acceptance check 1: a fresh install asks for the first helper', async ({ p
 test('acceptance check 2: two unpaid shifts, then a payment that outlives a reload', async ({
   page,
 }) => {
-  await openAt(page, END_OF_JUNE);
-  await addHelper(page);
-  await markDay(page, '10 June', 'All day: Absent');
-  await openTab(page, 'Salary');
-  await expect(page.getByText('26 working days, 52 shifts at ₹115.38')).toBeVisible();
-  await expect(amount(page, 'deduction')).toHaveText('−₹230.77');
-  await expect(amount(page, 'payable')).toHaveText('₹5,769.23');
-  await expect(page.getByText('50 not marked')).toBeVisible();
+  await twoUnpaidShifts(page);
 
   await tap(page, 'Record payment');
   await type(page, 'Amount', 'Rs. 4,000/-');

@@ -1,50 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import Papa from 'papaparse';
-import { amount, button, choose, openAt, openTab, tap, type } from './support/app';
+import { amount, button, choose, openTab, tap, type } from './support/app';
+import { csvWithMarathiNotes } from './support/checks';
+import { COOK, exportCsv, openRestored, pickSheet } from './support/files';
 
-const COOK = 'b8a1abcd-1a69-46c7-8da4-f9fc3c6da5d7';
-
-async function pick(page, testID, file) {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByTestId(testID).click();
-  await (await choosing).setFiles(file);
-}
-
-async function openRestored(page, url) {
-  await openAt(page, '2026-07-03T09:00:00', '/settings');
-  await pick(page, 'restore-pick', 'test/fixtures/backups/good/household.json');
-  await page.getByTestId('restore-confirm').click();
-  await expect(page.getByTestId('restore-done')).toBeVisible();
-  await page.goto(url);
-}
-
-async function exportCsv(page) {
-  const downloading = page.waitForEvent('download');
-  await page.getByTestId('export-csv').click();
-  return downloading;
-}
-
-test('acceptance check 8: the CSV keeps Marathi notes, with one row a day', async ({ page }) => {
-  await openRestored(page, `/helpers/${COOK}/salary?month=2026-06`);
-  await tap(page, 'PDF or CSV');
-  await expect(page).toHaveURL(`/reports?helper=${COOK}&month=2026-06`);
-  const download = await exportCsv(page);
-  expect(download.suggestedFilename()).toBe('Cook-2026-06-Attendance.csv');
-  const bytes = readFileSync(await download.path());
-  expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
-  const { data } = Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true });
-  expect(data).toHaveLength(30);
-  expect(data[0]).toEqual({
-    Date: '2026-06-01',
-    Weekday: 'Mon',
-    'AM status': 'Present',
-    'AM arrival': '07:45',
-    'PM status': 'Present',
-    'PM arrival': '',
-    Notes: 'AM: आज उशीर झाला\nPM: दाल, "तड़का"\nकल छुट्टी 🙏',
-  });
-});
+test('acceptance check 8: the CSV keeps Marathi notes, with one row a day', ({ page }) =>
+  csvWithMarathiNotes(page));
 
 test('the statement goes to the print dialog, with users’ text as text', async ({ page }) => {
   await openRestored(page, '/reports?month=2026-06');
@@ -91,13 +51,13 @@ test('an export imports as no change, and a typed sheet is previewed, saved and 
   await openRestored(page, `/reports?helper=${COOK}&month=2026-06`);
   const exported = await (await exportCsv(page)).path();
   await tap(page, /^Import attendance/);
-  await pick(page, 'import-pick', exported);
+  await pickSheet(page, exported);
   await expect(page.getByText('This file changes nothing')).toBeVisible();
   await expect(page.getByTestId('import-unchanged')).toHaveText('10');
   await expect(page.getByTestId('import-skipped')).toHaveText('0');
 
   const typed = 'Date;Morning;Evening\n10/6/26;P;\n15/6/26;A;खाडा\n16/6/26;half;P\n';
-  await pick(page, 'import-pick', {
+  await pickSheet(page, {
     name: 'june.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(typed),
