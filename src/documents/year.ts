@@ -1,7 +1,7 @@
 // A year's attendance and pay, for one helper or for the household.
 import { countedMonths, type MonthTotals } from '../domain/account';
 import { monthOf, monthsFrom, type Day, type Month } from '../domain/calendar';
-import { contractDays, type Contract } from '../domain/contract';
+import type { Contract } from '../domain/contract';
 import { groupedBy, sortedBy, sumOf, totalPaise } from '../domain/lists';
 import { canFinalise } from '../domain/locks';
 import type { Paise } from '../domain/money';
@@ -72,8 +72,8 @@ function monthsOf(records: YearRecords, year: number, today: Day): YearMonth[] {
       const figures =
         snapshot ??
         calculatePay(
+          contract,
           month,
-          contractDays(contract, month),
           (date, shift) => marks.get(shiftKey({ date, shift })) ?? 'NOT_MARKED',
           sums?.extras ?? 0,
         );

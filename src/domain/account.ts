@@ -1,11 +1,11 @@
 import { totalLeft, type Advance } from './advances';
 import { localDayOf, monthOf, monthsFrom, type Day, type Month } from './calendar';
-import { contractDays, type Contract } from './contract';
+import type { Contract } from './contract';
+import type { ShiftSet } from './day-set';
 import { sumOf } from './lists';
 import type { Paise } from './money';
-import { calculatePay } from './pay';
+import { payableOf } from './pay';
 import type { Helper } from './records';
-import { shiftKey } from './statement';
 
 /** A month's stored sums. `frozenPayable` is set when the month is finalised. */
 export type MonthTotals = {
@@ -32,7 +32,7 @@ export type Account = { helper: Helper; months: MonthBalance[]; advances: Advanc
  * The month in which she was added to the app. The app writes `createdAt` with its offset, so that
  * the month stays put when the phone changes zone; a time in UTC is read in the device's zone.
  */
-const addedMonthOf = ({ createdAt }: Helper): Month =>
+export const addedMonthOf = ({ createdAt }: Helper): Month =>
   monthOf(createdAt.endsWith('Z') ? localDayOf(new Date(createdAt)) : createdAt);
 
 /** Dues run from the month she was added. Any other month counts once money or a lock is on it. */
@@ -44,25 +44,18 @@ export function countedMonths(helper: Helper, totals: MonthTotals[], today: Day)
   return [...new Set([...sinceAdded, ...used.map(({ month }) => month)])].sort();
 }
 
-/** `unpaidShifts` holds the `shiftKey` of each unpaid absence: no other mark affects pay. */
+/** `unpaidIn` gives a month's unpaid absences: no other mark affects pay. */
 export function monthBalances(
   contract: Contract,
   months: Month[],
   totals: MonthTotals[],
-  unpaidShifts: Set<string>,
+  unpaidIn: (month: Month) => ShiftSet,
 ): MonthBalance[] {
   const totalsByMonth = new Map(totals.map((sums) => [sums.month, sums]));
-  const openPayable = (month: Month, extras: Paise) =>
-    calculatePay(
-      month,
-      contractDays(contract, month),
-      (date, shift) => (unpaidShifts.has(shiftKey({ date, shift })) ? 'ABSENT_UNPAID' : 'PRESENT'),
-      extras,
-    ).payable;
   return months.map((month) => {
     const sums = totalsByMonth.get(month);
     const frozen = sums?.frozenPayable ?? null;
-    const payable = frozen ?? openPayable(month, sums?.extras ?? 0);
+    const payable = frozen ?? payableOf(contract, month, unpaidIn(month), sums?.extras ?? 0);
     const balance = payable - (sums?.salaryPaid ?? 0) - (sums?.advanceAllocated ?? 0);
     const settledOn = sums?.settledOn ?? null;
     return { month, finalised: frozen !== null, settledOn, payable, balance };

@@ -1,4 +1,14 @@
-import { daysOf, firstDayOf, lengthOf, weekdayOf, type Day, type Month } from './calendar';
+import {
+  addDays,
+  dayNumberOf,
+  daysOf,
+  firstDayOf,
+  lengthOf,
+  weekdayOf,
+  type Day,
+  type Month,
+} from './calendar';
+import { setOfRange, setOfWeekdays, type DaySet, type ShiftSet } from './day-set';
 import type { Helper, SalaryTerm, Schedule } from './records';
 import type { Shift } from './vocabulary';
 
@@ -51,13 +61,38 @@ export function contractDays(contract: Contract, month: Month): ContractDay[] {
   );
 }
 
-/** The whole calendar month's shifts under one schedule, whatever the employment dates. */
-export function shiftsInMonth(schedule: Schedule, month: Month) {
-  const firstWeekday = weekdayOf(firstDayOf(month));
-  const daysPastFourWeeks = lengthOf(month) - 28;
-  let days = 0;
-  for (const weekday of new Set(schedule.weekdays)) {
-    days += (weekday - firstWeekday + 7) % 7 < daysPastFourWeeks ? 5 : 4;
-  }
-  return days * shiftsOf(schedule).length;
+/** A run of employed days in one month, under one salary and one schedule. */
+export type Stretch = Pick<ContractDay, 'term' | 'schedule'> & {
+  days: DaySet;
+  scheduled: ShiftSet;
+};
+
+/** The days of a month on which something in a contract may change, in order, from the 1st. */
+function turningDays({ helper, salaryTerms, schedules }: Contract, month: Month) {
+  const starts = [helper.joinDate];
+  for (const { effectiveFrom } of salaryTerms) starts.push(effectiveFrom);
+  for (const { effectiveFrom } of schedules) starts.push(effectiveFrom);
+  for (const { from, to } of helper.gaps) starts.push(from, addDays(to, 1));
+  if (helper.endDate?.startsWith(month)) starts.push(addDays(helper.endDate, 1));
+  return [...new Set([firstDayOf(month), ...starts.filter((day) => day.startsWith(month))])].sort();
+}
+
+/** What `contractDays` says of the employed days, a run at a time. Most months are one run. */
+export function stretchesOf(contract: Contract, month: Month) {
+  const starts = turningDays(contract, month);
+  const stretches: Stretch[] = [];
+  starts.forEach((start, index) => {
+    if (!isEmployed(contract.helper, start)) return;
+    const next = starts[index + 1];
+    const days = setOfRange(dayNumberOf(start), next ? dayNumberOf(next) - 1 : lengthOf(month));
+    const schedule = versionOn(contract.schedules, start);
+    const working = days & setOfWeekdays(month, schedule.weekdays);
+    stretches.push({
+      term: versionOn(contract.salaryTerms, start),
+      schedule,
+      days,
+      scheduled: { AM: schedule.morning ? working : 0, PM: schedule.evening ? working : 0 },
+    });
+  });
+  return stretches;
 }

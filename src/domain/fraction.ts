@@ -6,11 +6,6 @@ export const fraction = (top: number, bottom: number): Fraction => ({
   bottom: BigInt(bottom),
 });
 
-export const times = (a: Fraction, count: number): Fraction => ({
-  top: a.top * BigInt(count),
-  bottom: a.bottom,
-});
-
 export const dividedBy = (a: Fraction, b: Fraction): Fraction => ({
   top: a.top * b.bottom,
   bottom: a.bottom * b.top,

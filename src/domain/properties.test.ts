@@ -23,6 +23,7 @@ const cases = int(0, 59).chain((offset) => {
   return fc
     .record({
       dates: fc.tuple(fc.option(day), fc.option(day)),
+      gaps: fc.array(fc.tuple(day, int(0, 9)), { maxLength: 1 }),
       salaryTerms: versions({
         monthlyAmountPaise: amount,
         dayBasis: fc.constantFrom(...DAY_BASES),
@@ -40,13 +41,13 @@ const cases = int(0, 59).chain((offset) => {
         { maxLength: 60, size: 'max' },
       ),
     })
-    .map(({ dates: [join, end], salaryTerms, schedules, marks }) => {
+    .map(({ dates: [join, end], gaps, salaryTerms, schedules, marks }) => {
       const joinDate = join ?? '2020-01-01';
       const helper = {
         id: 'cook',
         joinDate,
         endDate: end && end >= joinDate ? end : null,
-        gaps: [],
+        gaps: gaps.map(([from, days]) => ({ from, to: addDays(from, days) })),
       };
       const book = blankBook({
         helper,
@@ -78,7 +79,7 @@ test(
   forAnyMonth((_, book, figuresWith) => {
     const [{ monthlyAmountPaise }] = book.salaryTerms;
     const { base } = figuresWith({
-      helper: { ...book.helper, joinDate: '2020-01-01', endDate: null },
+      helper: { ...book.helper, joinDate: '2020-01-01', endDate: null, gaps: [] },
       salaryTerms: book.salaryTerms.map((term) => ({ ...term, monthlyAmountPaise })),
     });
     expect(base).toBe(monthlyAmountPaise);
@@ -106,6 +107,23 @@ test(
       figures.payable,
     );
     expect(figuresWith({ attendance: [] }).payable).toBe(figures.base);
+  }),
+);
+
+test(
+  'pay, which counts a run of days at a time, agrees with the calendar, which draws each day',
+  forAnyMonth(({ days, figures }) => {
+    const [due, off] = [true, false].map((scheduled) =>
+      slotsOf(days).filter((slot) => slot.scheduled === scheduled),
+    );
+    expect(figures).toMatchObject({
+      workingDays: days.filter(({ shifts }) => shifts.length > 0).length,
+      scheduledShifts: due.length,
+      offScheduleMarks: off.filter(({ state }) => STATUSES.includes(state)).length,
+      counts: Object.fromEntries(
+        STATUSES.map((status) => [status, due.filter(({ state }) => state === status).length]),
+      ),
+    });
   }),
 );
 

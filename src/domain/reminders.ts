@@ -1,5 +1,6 @@
 // A notification can't ask whether its shift is still unmarked, so each date gets one of its own,
 // and the plan is made again after every change.
+import { addedMonthOf } from './account';
 import {
   addDays,
   addMonths,
@@ -58,7 +59,7 @@ const awaitsMark = (roster: Roster, date: Day, shift: Shift) =>
   contractDay(roster, date).shifts.includes(shift);
 
 const awaitsReview = ({ helper, finalised }: Roster, month: Month) =>
-  month >= monthOf(helper.createdAt) &&
+  month >= addedMonthOf(helper) &&
   !finalised.includes(month) &&
   daysOf(month).some((date) => isEmployed(helper, date));
 

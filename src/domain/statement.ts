@@ -67,7 +67,7 @@ export function statementOf(book: Book, month: Month, today: Day) {
   const marks = byShift(slots);
   const statusOf = (date: Day, shift: Shift) =>
     marks.get(shiftKey({ date, shift }))?.mark?.status ?? 'NOT_MARKED';
-  const figures = period?.snapshot ?? calculatePay(month, days, statusOf, totalPaise(extras));
+  const figures = period?.snapshot ?? calculatePay(book, month, statusOf, totalPaise(extras));
 
   const salary = byDate(book.payments.filter((payment) => payment.type === 'SALARY'));
   const payments = salary.filter((payment) => paidMonthOf(payment) === month);

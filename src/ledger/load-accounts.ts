@@ -6,7 +6,10 @@ import { advancesIn } from '../domain/advances';
 import type { PaymentWithParts } from '../domain/book';
 import type { Day, Month } from '../domain/calendar';
 import type { Contract } from '../domain/contract';
+import { NO_SHIFTS, type ShiftSet } from '../domain/day-set';
+import type { Shift } from '../domain/vocabulary';
 import type { Db } from '../storage/connection';
+import { readJson } from '../storage/json';
 import { found } from './command';
 import { hers, isOutstanding, loadContracts, withParts } from './load';
 
@@ -62,25 +65,30 @@ export async function loadStandings(db: Db, today: Day, helperId?: string) {
 
 type Standings = Awaited<ReturnType<typeof loadStandings>>;
 
-/** The `shiftKey`s of each helper's unpaid, or marked, shifts in her open months. */
-export async function loadShiftKeys(db: Db, helpers: Standings, kind: 'unpaid' | 'marked') {
-  const months = helpers.flatMap(({ contract, openMonths }) =>
-    openMonths.map((month) => [contract.helper.id, month]),
+const daysWith = (shift: Shift) => sql.raw(`sum((shift = '${shift}') << (substr(date, 9) - 1))`);
+
+/** Each helper's unpaid, or marked, shifts in her open months. */
+export async function loadShiftSets(db: Db, helpers: Standings, kind: 'unpaid' | 'marked') {
+  const months = Object.fromEntries(
+    helpers.map(({ contract, openMonths }) => [contract.helper.id, openMonths]),
   );
   const isWanted = kind === 'unpaid' ? sql`status = 'ABSENT_UNPAID'` : sql`status <> 'NOT_MARKED'`;
-  // A cross join fixes the order of the loops, so that each month is a range of the index.
-  const rows = await db.values<[string, string]>(sql`
-    select helper_id, group_concat(date || shift) from json_each(${JSON.stringify(months)}) as wanted
-    cross join attendance on helper_id = wanted.value ->> 0
-      and date between (wanted.value ->> 1) || '-01' and (wanted.value ->> 1) || '-31'
-    where ${isWanted} group by helper_id`);
-  const keys = new Map(rows.map(([helperId, joined]) => [helperId, new Set(joined.split(','))]));
-  return (helperId: string) => keys.get(helperId) ?? new Set<string>();
+  const shiftSet = sql`json((
+    select json_object('AM', coalesce(${daysWith('AM')}, 0), 'PM', coalesce(${daysWith('PM')}, 0))
+    from attendance where helper_id = helper.key and ${isWanted}
+      and date between month.value || '-01' and month.value || '-31'))`;
+  const sets = await readJson<Record<string, Record<Month, ShiftSet>>>(
+    db,
+    sql`(select json_group_object(helper.key, json((
+      select json_group_object(month.value, ${shiftSet}) from json_each(helper.value) as month)))
+    from json_each(${JSON.stringify(months)}) as helper)`,
+  );
+  return (helperId: string) => (month: Month) => sets[helperId]?.[month] ?? NO_SHIFTS;
 }
 
 export async function loadAccounts(db: Db, today: Day, helperId?: string): Promise<Account[]> {
   const helpers = await loadStandings(db, today, helperId);
-  const unpaidShiftsOf = await loadShiftKeys(db, helpers, 'unpaid');
+  const unpaidShiftsOf = await loadShiftSets(db, helpers, 'unpaid');
   return helpers.map(({ contract, months, totals, advances }) => ({
     helper: contract.helper,
     months: monthBalances(contract, months, totals, unpaidShiftsOf(contract.helper.id)),

@@ -1,20 +1,40 @@
 import { lt } from 'drizzle-orm';
-import { contractDays } from '../../domain/contract';
-import { monthOf } from '../../domain/calendar';
+import { monthOf, type Day, type Month } from '../../domain/calendar';
+import { stretchesOf, type Contract } from '../../domain/contract';
+import { datesIn, setOfDay, type ShiftSet } from '../../domain/day-set';
+import { groupedBy } from '../../domain/lists';
 import type { Helper, Plan } from '../../domain/records';
-import { shiftKey, type ShiftRef } from '../../domain/statement';
+import type { ShiftRef } from '../../domain/statement';
 import { SHIFTS } from '../../domain/vocabulary';
 import { plans } from '../../storage/schema';
 import type { Change } from '../change';
 import type { Query } from '../command';
-import { loadStandings, loadShiftKeys } from '../load-accounts';
+import { loadShiftSets, loadStandings } from '../load-accounts';
 
 export type PastShift = ShiftRef & { planned: Plan['status'] | null };
 
 /** A helper's scheduled or planned shifts before today that have no mark, oldest first. */
 export type Backlog = { helper: Helper; shifts: PastShift[] };
 
-const isOnOrAfter = (today: string) => (change: Change) =>
+function unmarkedIn(contract: Contract, month: Month, marked: ShiftSet, planned: Plan[]) {
+  const shifts: PastShift[] = [];
+  for (const { days, scheduled } of stretchesOf(contract, month)) {
+    const expected = { ...scheduled };
+    for (const { date, shift } of planned) expected[shift] |= days & setOfDay(date);
+    const missing = { AM: expected.AM & ~marked.AM, PM: expected.PM & ~marked.PM };
+    for (const date of datesIn(month, missing.AM | missing.PM)) {
+      const day = setOfDay(date);
+      for (const shift of SHIFTS) {
+        if (!(missing[shift] & day)) continue;
+        const plan = planned.find((one) => one.date === date && one.shift === shift);
+        shifts.push({ date, shift, planned: plan?.status ?? null });
+      }
+    }
+  }
+  return shifts;
+}
+
+const isOnOrAfter = (today: Day) => (change: Change) =>
   (change.table === 'attendance' || change.table === 'plans') &&
   ((change.after ?? change.before)?.date ?? '') >= today;
 
@@ -22,24 +42,16 @@ export const backlogQuery: Query<Backlog[]> = {
   key: ['backlog'],
   fetch: async (db, today) => {
     const helpers = await loadStandings(db, today);
-    const markedShiftsOf = await loadShiftKeys(db, helpers, 'marked');
+    const markedShiftsOf = await loadShiftSets(db, helpers, 'marked');
     const pastPlans = await db.select().from(plans).where(lt(plans.date, today));
-    const planned = new Map(pastPlans.map((plan) => [plan.helperId + shiftKey(plan), plan.status]));
+    const planned = groupedBy(pastPlans, ({ helperId, date }) => helperId + monthOf(date));
     const backlogs = helpers.map(({ contract, openMonths }) => {
       const { helper } = contract;
-      const marked = markedShiftsOf(helper.id);
-      const shifts: PastShift[] = [];
-      for (const month of openMonths.filter((open) => open <= monthOf(today))) {
-        for (const { date, employed, shifts: scheduled } of contractDays(contract, month)) {
-          for (const shift of employed && date < today ? SHIFTS : []) {
-            const key = shiftKey({ date, shift });
-            if (marked.has(key)) continue;
-            const plan = planned.get(helper.id + key) ?? null;
-            if (plan || scheduled.includes(shift)) shifts.push({ date, shift, planned: plan });
-          }
-        }
-      }
-      return { helper, shifts };
+      const markedIn = markedShiftsOf(helper.id);
+      const shifts = openMonths.flatMap((month) =>
+        unmarkedIn(contract, month, markedIn(month), planned.get(helper.id + month) ?? []),
+      );
+      return { helper, shifts: shifts.filter(({ date }) => date < today) };
     });
     return backlogs.filter(({ shifts }) => shifts.length > 0);
   },
