@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { en } from '../src/i18n/en';
+import { hi } from '../src/i18n/hi';
 import { mr } from '../src/i18n/mr';
 import { layoutFaults, scaleText } from './support/layout';
 import { tourOf } from './support/tour';
@@ -38,11 +39,12 @@ for (const part of PARTS) {
     })[part]());
 }
 
-// Marathi has the longest words of the three.
-test.describe('in Marathi', () => {
-  test.use({ locale: 'mr-IN' });
-  for (const part of PARTS) {
-    test(`${part}: everything fits`, ({ page }) =>
-      tourOf(page, mr, (stop) => expectFits(page, stop))[part]());
-  }
-});
+for (const [language, catalogue] of Object.entries({ hi, mr })) {
+  test.describe(`in ${language}`, () => {
+    test.use({ locale: `${language}-IN` });
+    for (const part of PARTS) {
+      test(`${part}: everything fits`, ({ page }) =>
+        tourOf(page, catalogue, (stop) => expectFits(page, stop))[part]());
+    }
+  });
+}

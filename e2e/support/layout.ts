@@ -1,10 +1,25 @@
 // Each function here runs in the page.
 
 /** Enlarges text as a phone's text size setting does, which a browser has no setting for. */
-export function scaleText(scale) {
-  const limitOf = (element) => {
+export async function scaleText(scale) {
+  function* fibersOver(element) {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    for (; fiber; fiber = fiber.return) {
+    for (; fiber; fiber = fiber.return) yield fiber;
+  }
+  const allTexts = () => [...document.querySelectorAll('[dir=auto], [dir=ltr], [dir=auto] span')];
+
+  // On the web `useWindowDimensions` always says 1, so each use of it is told the phone's answer.
+  for (const fiber of new Set(allTexts().flatMap((text) => [...fibersOver(text)]))) {
+    for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+      if (!hook.memoizedState?.fontScale) continue;
+      hook.queue?.dispatch((dimensions) => ({ ...dimensions, fontScale: scale }));
+    }
+  }
+  // React has drawn a state set from outside it by the frame after next.
+  for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
+
+  const limitOf = (element) => {
+    for (const fiber of fibersOver(element)) {
       const { maxFontSizeMultiplier, allowFontScaling } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
@@ -13,8 +28,7 @@ export function scaleText(scale) {
   };
   document.getElementById('scaled-text')?.remove();
   if (scale === 1) return;
-  const texts = [...document.querySelectorAll('[dir=auto], [dir=ltr], [dir=auto] span')];
-  const rules = texts.map((text, index) => {
+  const rules = allTexts().map((text, index) => {
     const { fontSize, lineHeight } = getComputedStyle(text);
     const by = Math.min(scale, limitOf(text));
     text.dataset.text = index;
@@ -25,7 +39,7 @@ export function scaleText(scale) {
   document.head.append(Object.assign(document.createElement('style'), sheet));
 }
 
-/** What is cut off, what sticks out, which amounts break across lines, and which targets are small. */
+/** What is cut off, what sticks out, which words and amounts break, and which targets are small. */
 export function layoutFaults() {
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const shown = (selector) =>
@@ -34,25 +48,31 @@ export function layoutFaults() {
   const report = (fault, element) =>
     faults.push(`${fault}: ${element.ariaLabel ?? element.textContent}`);
 
+  const scrollsSideways = (element) =>
+    element !== null &&
+    (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
+
   for (const text of shown('[dir=auto]:not(input, textarea)')) {
     const box = text.getBoundingClientRect();
-    // The table scrolls sideways, and a long title or note ends in an ellipsis.
     const bounds = text.closest(
       '[role=cell], [role=gridcell], [role=columnheader], [role=rowheader]',
     );
+    // A long title or note ends in an ellipsis.
     const isAbridged = getComputedStyle(text).textOverflow === 'ellipsis';
     if (!isAbridged && text.scrollWidth > text.clientWidth + 1) report('clipped', text);
-    if (!bounds && (box.left < 0 || box.right > innerWidth + 0.5)) report('off the screen', text);
+    const isOutside = box.left < 0 || box.right > innerWidth + 0.5;
+    if (isOutside && !scrollsSideways(text)) report('off the screen', text);
     const around = (bounds ?? text.parentElement).getBoundingClientRect();
     if (box.right > around.right + 1 || box.bottom > around.bottom + 1) report('sticks out', text);
 
     for (const node of [...text.childNodes].filter(({ data }) => data)) {
-      for (const { index, 0: amount } of node.data.matchAll(/₹[\d,.]*\d/g)) {
+      for (const { index, 0: word } of node.data.matchAll(/−?₹[\d,.]*\d|[\p{L}\p{M}]+/gu)) {
         const range = new Range();
         range.setStart(node, index);
-        range.setEnd(node, index + amount.length);
+        range.setEnd(node, index + word.length);
         const tops = [...range.getClientRects()].map(({ top }) => top);
-        if (Math.max(...tops) - Math.min(...tops) > 8) report('amount broken', text);
+        if (Math.max(...tops) - Math.min(...tops) > 8) report(`${word} is broken`, text);
       }
     }
   }

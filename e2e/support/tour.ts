@@ -1,6 +1,6 @@
 // Every screen, sheet, picker and dialog, in any language, over a household that strains the layout.
 import { expect } from '@playwright/test';
-import { openAt, tap } from './app';
+import { button, openAt, tap } from './app';
 import { pickFile, restoreFile } from './backup';
 import { advanceOf, backupOf } from './household';
 
@@ -63,19 +63,23 @@ export async function openTourHousehold(page) {
 
 /** The parts of the tour. `w` is a catalogue, and `look(name)` is called at each stop. */
 export function tourOf(page, w, look) {
-  const of = (id, path) => `/helpers/${id}/${path}${path.includes('?') ? '&' : '?'}month=2026-06`;
-  const starting = (text) => new RegExp(`^${text}`);
+  const of = (helper, path) =>
+    `/helpers/${helper}/${path}${path.includes('?') ? '&' : '?'}month=2026-06`;
+  const starting = (words) => new RegExp(`^${words}`);
   const day = (number, month) => starting(`${number} ${w.dates.months[month]},`);
 
-  async function visit(name, url) {
+  const text = (words) => page.getByText(words).filter({ visible: true });
+  const id = (testId) => page.getByTestId(testId);
+  const save = () => button(page, w.common.save);
+
+  // A title can be drawn before its screen's data has come, so each stop names what comes last.
+  async function visit(name, url, content) {
     await page.goto(url);
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await look(name);
+    await see(name, content);
   }
-  async function openTab(name, label) {
+  async function openTab(name, label, content) {
     await page.getByRole('tab', { name: label }).click();
-    await expect(page).toHaveURL(new RegExp(name));
-    await look(name);
+    await see(name, content);
   }
   async function peek(name, control) {
     await tap(page, control);
@@ -92,82 +96,87 @@ export function tourOf(page, w, look) {
   return {
     async 'Home and Settings'() {
       await openAt(page, NOW);
-      await see('first run', page.getByText(w.home.empty.title));
+      await see('first run', text(w.home.empty.title));
       await tap(page, w.home.settings);
       await pickFile(page, 'backups/bad/missing-helper.json');
-      await see('restore refused', page.getByTestId('restore-error'));
+      await see('restore refused', id('restore-error'));
       await pickFile(page, household());
-      await see('restore summary', page.getByTestId('restore-confirm'));
-      await page.getByTestId('restore-confirm').click();
-      await expect(page.getByTestId('restore-done')).toBeVisible();
+      await see('restore summary', id('restore-confirm'));
+      await id('restore-confirm').click();
+      await expect(id('restore-done')).toBeVisible();
       await tap(page, w.copies.title);
-      await look('settings');
+      await see('settings', text(w.copies.none).or(text(w.copies.reasons.daily)));
       await tap(page, w.common.back);
-      await page.getByTestId('shift-nanny-AM').click();
-      await see('home', page.getByTestId('toast'));
+      await id('shift-nanny-AM').click();
+      await expect(button(page, w.home.catchUp)).toBeVisible();
+      await see('home', id('toast'));
       await peek('today’s sheet', w.home.moreFor.replace('{{name}}', 'Cook'));
       await tap(page, w.home.catchUp);
-      await see('catch up', page.getByRole('button', { name: w.catchUp.rest }));
-      await visit('not found', '/nowhere');
+      await see('catch up', button(page, w.catchUp.rest));
+      await visit('not found', '/nowhere', button(page, w.common.home));
     },
 
     async 'a helper and her terms'() {
       await openTourHousehold(page);
-      await visit('add helper', '/helpers/new');
+      await visit('add helper', '/helpers/new', save());
       await tap(page, w.common.more);
       await tap(page, w.common.save);
       await see('form errors', page.getByRole('alert'));
       await peek('date picker', starting(w.helper.countFrom));
       await page.getByRole('textbox').first().fill('Driver');
       await peek('discard dialog', w.common.close);
-      await visit('edit helper', of('nanny', 'edit'));
+      await visit('edit helper', of('nanny', 'edit'), button(page, w.helper.archive));
       await peek('last day picker', w.helper.archive);
       await peek('delete dialog', w.copies.delete.button);
-      await visit('terms', of('nanny', 'terms'));
+      await visit('terms', of('nanny', 'terms'), save());
     },
 
     async attendance() {
       await openTourHousehold(page);
-      await visit('calendar', of('cook', 'calendar'));
+      await visit('calendar', of('cook', 'calendar'), button(page, day(30, 6)));
       await peek('day sheet', day(1, 6));
       await peek('month picker', `${w.dates.months[6]} 2026`);
-      await openTab('table', w.table.tab);
-      await visit('this month', '/helpers/nanny/calendar');
+      await openTab('table', w.table.tab, page.getByRole('rowheader', { name: '30' }));
+      await visit('this month', '/helpers/nanny/calendar', button(page, day(31, 7)));
       await peek('future day', day(9, 7));
-      await visit('shift details', of('cook', 'shift?date=2026-06-01&shift=AM'));
+      await visit('shift details', of('cook', 'shift?date=2026-06-01&shift=AM'), save());
       await peek('time picker', starting(w.marking.arrival));
-      await visit('range', of('cook', 'range?from=2026-06-10'));
-      await visit('swap', of('cook', 'swap?date=2026-06-07'));
+      await visit('range', of('cook', 'range?from=2026-06-10'), text(w.range.now));
+      await visit('swap', of('cook', 'swap?date=2026-06-07'), text(w.swap.hint));
     },
 
     async money() {
       await openTourHousehold(page);
-      await visit('salary', of('nanny', 'salary'));
+      await visit('salary', of('nanny', 'salary'), id('amount-balance'));
       await peek('finalise dialog', w.salary.finalise);
-      await openTab('payments', w.tabs.payments);
-      await openTab('extras', w.tabs.extras);
-      await visit('payment', of('nanny', 'payment?type=ADVANCE'));
-      await visit('extra', of('nanny', 'extra?extra=bonus'));
-      await visit('advance', of('nanny', 'advance?payment=loan'));
-      await visit('allocate', of('nanny', 'allocate?payment=loan'));
-      await visit('repay', of('nanny', 'repay?payment=loan'));
-      await visit('settle', of('nanny', 'settle'));
-      await visit('final', of('cleaner', 'final'));
+      await openTab('payments', w.tabs.payments, id('payments-balance'));
+      await openTab('extras', w.tabs.extras, text('For the festival'));
+      await visit('payment', of('nanny', 'payment?type=ADVANCE'), save());
+      await visit('extra', of('nanny', 'extra?extra=bonus'), save());
+      await visit(
+        'advance',
+        of('nanny', 'advance?payment=loan'),
+        text(w.payments.advance.noHistory),
+      );
+      await visit('allocate', of('nanny', 'allocate?payment=loan'), save());
+      await visit('repay', of('nanny', 'repay?payment=loan'), save());
+      await visit('settle', of('nanny', 'settle'), id('settle-paying'));
+      await visit('final', of('cleaner', 'final'), id('final-net'));
     },
 
     async documents() {
       await openTourHousehold(page);
-      await visit('reports', '/reports?helper=nanny&month=2026-06');
-      await visit('slip', of('nanny', 'slip'));
+      await visit('reports', '/reports?helper=nanny&month=2026-06', id('export-pdf'));
+      await visit('slip', of('nanny', 'slip'), id('slip-total'));
       await peek('slip language', starting(w.slip.language));
-      await visit('household’s year', '/year');
-      await visit('helper’s year', '/year?helper=nanny');
-      await visit('import', of('cook', 'import'));
+      await visit('household’s year', '/year', id('year-payable'));
+      await visit('helper’s year', '/year?helper=nanny', id('year-payable'));
+      await visit('import', of('cook', 'import'), text('Cook'));
       const choosing = page.waitForEvent('filechooser');
-      await page.getByTestId('import-pick').click();
+      await id('import-pick').click();
       const buffer = Buffer.from('Date,Morning,Evening\n2/6/26,P,\n16/6/26,half,P\n');
       await (await choosing).setFiles({ name: 'june.csv', mimeType: 'text/csv', buffer });
-      await see('import preview', page.getByTestId('import-unchanged'));
+      await see('import preview', id('import-unchanged'));
     },
   };
 }

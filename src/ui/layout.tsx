@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE, themedStyles } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof SPACE };
@@ -13,6 +13,15 @@ export const layout = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   centredText: { textAlign: 'center' },
 });
+
+/**
+ * The style of text in a wrapping row. It takes the room left, and sends its neighbours to the next
+ * line sooner than be narrower than `width`, which grows with the phone's text size.
+ */
+export function useRoomForText(width: number) {
+  const { fontScale } = useWindowDimensions();
+  return { flexGrow: 1, flexShrink: 1, flexBasis: width * Math.max(1, fontScale) };
+}
 
 export const Column = ({ gap, style, ...props }: Props) => (
   <View {...props} style={[gap && { gap: SPACE[gap] }, style]} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './button';
 import { Icon, type IconShape } from './icon';
-import { Column, layout, Row } from './layout';
+import { Column, layout, Row, useRoomForText } from './layout';
 import { Heading, Text } from './text';
 import { RADIUS, SPACE, useColors, type Tint } from './theme';
 
@@ -18,9 +18,10 @@ type BannerProps = {
 
 export function Banner({ title, detail, tint = 'amber', action, children, testID }: BannerProps) {
   const { fill } = useColors().tints[tint];
+  const room = useRoomForText(170);
   return (
     <Row wrap gap="xs" testID={testID} style={[styles.banner, { backgroundColor: fill }]}>
-      <Column style={styles.words}>
+      <Column style={room}>
         <Text variant="label">{title}</Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </Column>
@@ -86,7 +87,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.sm,
     justifyContent: 'flex-end',
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
   badge: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: SPACE.xs },
   empty: { alignItems: 'center', paddingVertical: SPACE.xl, paddingHorizontal: SPACE.md },
   halo: { padding: 20, borderRadius: 40, marginBottom: SPACE.sm },

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Icon, type IconShape } from './icon';
-import { Column, layout, Row } from './layout';
+import { Column, layout, Row, useRoomForText } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { SPACE, useColors } from './theme';
@@ -52,22 +52,25 @@ type LinkProps = {
 /** A row of a list that leads somewhere. */
 export function LinkRow({ label, detail, value, icon, ...props }: LinkProps) {
   const colors = useColors();
+  const room = useRoomForText(100);
   return (
     <Tappable {...props} style={styles.link}>
       {icon && <Icon shape={icon} size={20} color={colors.primary} />}
-      <Column style={layout.grow}>
-        <Text>{label}</Text>
-        {detail ? (
-          <Text variant="caption" tone="muted">
-            {detail}
+      <Row wrap gap="md" style={[layout.grow, styles.words]}>
+        <Column style={room}>
+          <Text>{label}</Text>
+          {detail ? (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
+        {value !== undefined && (
+          <Text variant="label" style={layout.shrink}>
+            {value}
           </Text>
-        ) : null}
-      </Column>
-      {value !== undefined && (
-        <Text variant="label" style={layout.shrink}>
-          {value}
-        </Text>
-      )}
+        )}
+      </Row>{' '}
       <Icon shape={ChevronRight} size={18} color={colors.muted} />
     </Tappable>
   );
@@ -98,5 +101,6 @@ const styles = StyleSheet.create({
   figure: { alignItems: 'flex-start', rowGap: 0 },
   value: { marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.xs },
+  words: { rowGap: 0 },
   disclosure: { alignSelf: 'flex-start', marginLeft: -SPACE.sm },
 });

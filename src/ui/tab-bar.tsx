@@ -31,11 +31,7 @@ export function TabBar<Key extends string>({ tabs, current, onChange }: Props<Ke
             <View style={[styles.pill, selected && styles.selectedPill]}>
               <Icon shape={icon} size={20} color={color} />
             </View>
-            <Text
-              color={color}
-              maxFontSizeMultiplier={1.15}
-              style={[styles.label, selected && styles.selectedLabel]}
-            >
+            <Text color={color} maxFontSizeMultiplier={1.15} style={styles.label}>
               {label}
             </Text>
           </Tappable>
@@ -53,7 +49,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
   },
   tab: {
-    flex: 1,
+    // A longer label takes more of the bar, so that none breaks when text is large.
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     paddingTop: 6,
@@ -61,6 +59,5 @@ const useStyles = themedStyles((colors) => ({
   },
   pill: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: 14 },
   selectedPill: { backgroundColor: colors.selected },
-  label: { fontSize: 12, lineHeight: 19, textAlign: 'center', maxWidth: '100%' },
-  selectedLabel: { fontWeight: '700' },
+  label: { fontSize: 12, lineHeight: 19, fontWeight: '600', textAlign: 'center', maxWidth: '100%' },
 }));

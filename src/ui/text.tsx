@@ -11,6 +11,9 @@ const variants = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 20 },
 });
 
+/** Text that is large already grows less with the phone's setting, so a sum stays on one line. */
+const MOST_SCALE: Partial<Record<keyof typeof variants, number>> = { display: 1.2, title: 1.5 };
+
 const useTones = themedStyles((colors) => ({
   normal: { color: colors.text },
   muted: { color: colors.muted },
@@ -42,6 +45,7 @@ export function Text({
   const tones = useTones();
   return (
     <NativeText
+      maxFontSizeMultiplier={MOST_SCALE[variant]}
       {...(language && spokenIn(language))}
       {...props}
       style={[variants[variant], tones[tone], color !== undefined && { color }, style]}

@@ -7,7 +7,7 @@ import { dayIn, type Statement, type StatementDay } from '@/domain/statement';
 import { STATUSES } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
-import { Card, Column, layout, Row } from '@/ui/layout';
+import { Card, Column, layout, Row, useRoomForText } from '@/ui/layout';
 import { GRID_TEXT_SCALE, MonthGrid } from '@/ui/month-grid';
 import { LinkRow } from '@/ui/rows';
 import { ScreenScroll } from '@/ui/screen';
@@ -55,7 +55,7 @@ function Legend() {
     <Row wrap gap="md" style={styles.legend}>
       {[...STATUSES, 'DAY_OFF' as const].map((state) => (
         <Row key={state} gap="xs">
-          <StatusMark state={state} style={styles.swatch} />
+          <StatusMark small state={state} />
           <Text variant="caption" tone="muted">
             {t(`status.${state}`)}
           </Text>
@@ -68,6 +68,7 @@ function Legend() {
 export function CalendarTab({ statement }: { statement: Statement }) {
   const { t, monthName } = useWords();
   const today = useToday();
+  const room = useRoomForText(150);
   const [editing, setEditing] = useState<Day | null>(null);
   const { helper, month, finalised, figures } = statement;
   const todays = dayIn(statement, today);
@@ -105,7 +106,7 @@ export function CalendarTab({ statement }: { statement: Statement }) {
       )}
       <Card>
         <Row wrap>
-          <Column style={layout.grow}>
+          <Column style={room}>
             <Text variant="caption" tone="muted">
               {t('calendar.payable', { month: monthName(month) })}
             </Text>
@@ -136,5 +137,4 @@ const styles = StyleSheet.create({
   morning: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   evening: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   legend: { rowGap: SPACE.xs, paddingHorizontal: SPACE.xs },
-  swatch: { width: 20, height: 20, borderRadius: 6 },
 });

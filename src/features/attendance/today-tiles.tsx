@@ -6,7 +6,7 @@ import type { Helper } from '@/domain/records';
 import type { Slot, StatementDay } from '@/domain/statement';
 import { SHIFTS, type Status } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
-import { layout, Row } from '@/ui/layout';
+import { layout, Row, useRoomForText } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE, themedStyles, useColors } from '@/ui/theme';
@@ -29,6 +29,7 @@ function Tile({ helper, day, slot, locked, onHome, onEdit }: Props & { slot: Slo
   const { t } = words;
   const styles = useStyles();
   const colors = useColors();
+  const room = useRoomForText(110);
   const mark = useMarking(helper);
   // Shown from the tap until the write is read back. If the write fails, the tile goes back.
   const [saving, setSaving] = useState<Status | null>(null);
@@ -50,16 +51,16 @@ function Tile({ helper, day, slot, locked, onHome, onEdit }: Props & { slot: Slo
   const tintName = awaitsTap ? null : STATE_TINTS[state];
   const tint = tintName && colors.tints[tintName];
   const name = onHome ? t(`shift.${slot.shift}`) : t(`marking.today.${slot.shift}`);
-  const cost =
-    state === 'ABSENT_UNPAID' && slot.scheduled ? ` · ${rupees(-worthOfShifts(day, 1))}` : '';
+  const cost = state === 'ABSENT_UNPAID' && slot.scheduled ? rupees(-worthOfShifts(day, 1)) : '';
   const stated = stateText(words, { state, planned });
   const prompt = t(planned ? 'marking.tapToConfirm' : 'marking.tapIfCame');
   return (
     <Tappable
       testID={onHome ? `shift-${helper.id}-${slot.shift}` : undefined}
-      aria-label={`${helper.name}, ${name.toLowerCase()}, ${stated.toLowerCase()}${awaitsTap ? `. ${prompt}` : cost}`}
+      aria-label={`${helper.name}, ${name.toLowerCase()}, ${stated.toLowerCase()}${awaitsTap ? `. ${prompt}` : cost && ` · ${cost}`}`}
       onPress={onPress}
       style={[
+        room,
         styles.tile,
         tint ? { backgroundColor: tint.fill, borderColor: tint.fill } : styles.unmarked,
       ]}
@@ -67,9 +68,13 @@ function Tile({ helper, day, slot, locked, onHome, onEdit }: Props & { slot: Slo
       <Text variant="caption" color={tint?.ink ?? colors.muted}>
         {planned ? `${name} · ${stated}` : name}
       </Text>
-      <Text variant="label" color={tint?.ink}>
-        {awaitsTap ? prompt : `${GLYPHS[state]} ${stated}${cost}`.trim()}
-      </Text>
+      {/* Within one text, a line could break between the minus sign and its amount. */}
+      <Row wrap style={styles.stated}>
+        <Text variant="label" color={tint?.ink} style={layout.shrink}>
+          {awaitsTap ? prompt : `${GLYPHS[state]} ${stated}`.trim()}
+        </Text>
+        {!awaitsTap && cost !== '' && <Text color={tint?.ink}>{cost}</Text>}
+      </Row>
     </Tappable>
   );
 }
@@ -93,13 +98,12 @@ export function TodayTiles(props: Props) {
 const useStyles = themedStyles((colors) => ({
   tiles: { alignItems: 'stretch' },
   tile: {
-    flexGrow: 1,
-    flexBasis: 110,
     minHeight: 58,
     borderWidth: 1,
     borderRadius: RADIUS.control,
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
   },
+  stated: { rowGap: 0 },
   unmarked: { borderColor: colors.outline, backgroundColor: colors.surface },
 }));

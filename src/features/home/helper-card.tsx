@@ -7,10 +7,10 @@ import { rupees } from '@/domain/money';
 import { dayIn, type Statement } from '@/domain/statement';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/button';
-import { Card, Column, layout, Row } from '@/ui/layout';
+import { Card, Column, Row } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/theme';
+import { SPACE, TARGET } from '@/ui/theme';
 import { useToday } from '@/ui/today';
 import { ShiftEditor } from '../attendance/shift-editor';
 import { TodayTiles } from '../attendance/today-tiles';
@@ -52,7 +52,7 @@ export function HelperCard({ statement, account }: { statement: Statement; accou
             month: words.monthName(month),
             amount: balanceText(words, balance),
           })}
-          style={layout.shrink}
+          style={styles.balance}
           onPress={() => open(helperHref(helper.id, 'salary', { month }))}
         >
           <Text variant="caption" tone="muted">
@@ -90,6 +90,7 @@ export function HelperCard({ statement, account }: { statement: Statement; accou
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   top: { rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingTop: SPACE.sm },
+  name: { flexGrow: 1, flexShrink: 1, paddingTop: SPACE.sm },
+  balance: { flexShrink: 1, minWidth: TARGET, alignItems: 'flex-end' },
   tiles: { columnGap: 0, marginRight: -SPACE.md },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Card, Divider, layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -11,9 +12,14 @@ const EXAMPLE = [
 export function ImportGuide() {
   const { t } = useWords();
   const line = (cells: string[], variant: 'label' | 'body') => (
-    <Row key={cells[0]}>
+    <Row key={cells[0]} gap="xs">
       {cells.map((cell, index) => (
-        <Text key={index} variant={variant} style={layout.grow}>
+        <Text
+          key={index}
+          variant={variant}
+          maxFontSizeMultiplier={1.1}
+          style={index === 0 ? styles.date : layout.grow}
+        >
           {cell}
         </Text>
       ))}
@@ -36,3 +42,5 @@ export function ImportGuide() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ date: { flex: 1.25 } });

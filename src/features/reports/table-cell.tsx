@@ -49,9 +49,7 @@ export function TableCell({ day, meaning, heading, value, onEdit }: Props) {
         onPress={edit}
         style={[styles.target, styles.status]}
       >
-        {day.employed && (
-          <StatusMark state={slot.state} planned={slot.planned} style={styles.mark} />
-        )}
+        {day.employed && <StatusMark small state={slot.state} planned={slot.planned} />}
         <Text variant="caption" tone={isMarked ? 'normal' : 'muted'} style={layout.shrink}>
           {stateText(words, slot)}
         </Text>
@@ -80,5 +78,4 @@ const styles = StyleSheet.create({
   today: { textDecorationLine: 'underline' },
   target: { flexGrow: 1, paddingLeft: SPACE.sm, paddingRight: 2, paddingVertical: 2 },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
-  mark: { width: 22, height: 22, borderRadius: 6 },
 });

@@ -27,8 +27,17 @@ export const stateText = ({ t }: Words, { state, planned }: Shown) =>
 export const slotLabel = (words: Words, slot: Shown & Pick<Slot, 'date' | 'shift'>) =>
   `${words.day(slot.date)}, ${words.t(`shiftInSentence.${slot.shift}`)}, ${stateText(words, slot).toLowerCase()}`;
 
+/** The side of a `small` mark. */
+export const SMALL_MARK = 20;
+
+type Props = Shown &
+  Pick<ViewProps, 'style'> & {
+    /** For a legend or a row of text. It has no room for its glyph to grow. */
+    small?: boolean;
+  };
+
 /** A state's glyph on its colour. Not marked is an empty outline, and a plan is a glyph in one. */
-export function StatusMark({ state, planned, style }: Shown & Pick<ViewProps, 'style'>) {
+export function StatusMark({ state, planned, small, style }: Props) {
   const styles = useStyles();
   const { tints } = useColors();
   const shown = planned ?? state;
@@ -40,9 +49,13 @@ export function StatusMark({ state, planned, style }: Shown & Pick<ViewProps, 's
       ? { backgroundColor: tint.fill }
       : state === 'NOT_MARKED' && styles.outlined;
   return (
-    <View aria-hidden style={[styles.mark, look, style]}>
+    <View aria-hidden style={[styles.mark, small && styles.small, look, style]}>
       {tint && (
-        <Text color={tint.ink} maxFontSizeMultiplier={GRID_TEXT_SCALE} style={styles.glyph}>
+        <Text
+          color={tint.ink}
+          maxFontSizeMultiplier={small ? 1 : GRID_TEXT_SCALE}
+          style={styles.glyph}
+        >
           {GLYPHS[shown]}
         </Text>
       )}
@@ -58,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  small: { width: SMALL_MARK, height: SMALL_MARK, borderRadius: RADIUS.cell - 2 },
   outlined: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   glyph: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
 }));

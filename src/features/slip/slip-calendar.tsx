@@ -34,6 +34,7 @@ function DayCell({ date, marks }: SlipDay) {
         {marks.map(({ shift, state }) => (
           <StatusMark
             key={shift}
+            small
             state={state}
             style={[styles.mark, marks.length > 1 && styles[shift]]}
           />
@@ -57,7 +58,7 @@ export function SlipCalendar({ slip: { month, calendar } }: { slip: Slip }) {
       <Row wrap gap="md" style={styles.legend}>
         {calendar.legend.map(({ state, count }) => (
           <Row key={state} gap="xs" style={layout.shrink}>
-            <StatusMark state={state} style={styles.swatch} />
+            <StatusMark small state={state} />
             <SlipText variant="label">{count}</SlipText>
             <SlipText variant="caption" tone="muted" style={layout.shrink}>
               {t(`status.${state}`)}
@@ -77,9 +78,8 @@ export function SlipCalendar({ slip: { month, calendar } }: { slip: Slip }) {
 const styles = StyleSheet.create({
   day: { paddingHorizontal: 3, paddingTop: 3 },
   marks: { flexDirection: 'row', gap: 1, height: 22, marginTop: -2 },
-  mark: { flex: 1, width: 'auto', height: '100%' },
+  mark: { flex: 1, width: 'auto', height: '100%', borderRadius: RADIUS.cell },
   AM: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   PM: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   legend: { rowGap: 2, marginTop: SPACE.xs },
-  swatch: { width: 20, height: 20, borderRadius: RADIUS.cell - 2 },
 });

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Share from 'lucide-react-native/icons/share-2';
 import { useRef, type ComponentRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fileNameOf } from '@/documents/file-name';
 import { slipOf, type SlipSource } from '@/documents/slip/slip';
 import { useWords, WordsContext } from '@/i18n/use-words';
@@ -56,7 +56,8 @@ function SlipPage({ source }: { source: SlipSource }) {
       actions={<SlipLanguageButton helper={helper} />}
       footer={<Button icon={Share} label={t('slip.share')} testID="slip-share" onPress={share} />}
     >
-      <View style={styles.frame}>
+      {/* With no control in it to take the focus, a keyboard couldn't scroll the slip. */}
+      <View tabIndex={Platform.OS === 'web' ? 0 : undefined} style={styles.frame}>
         {/* The image is of this view alone: square and opaque, since chat apps blacken clear corners. */}
         <View ref={paper} collapsable={false} testID="slip" style={styles.paper}>
           <WordsContext value={hers}>

@@ -6,9 +6,9 @@ import { signed } from '@/documents/sum-text';
 import { rupees, rupeesExact } from '@/domain/money';
 import { useWords } from '@/i18n/use-words';
 import { Icon } from '@/ui/icon';
-import { Column, Divider, layout, Row } from '@/ui/layout';
+import { Column, Divider, layout, Row, useRoomForText } from '@/ui/layout';
 import { RADIUS, SPACE, useColors, type Tint } from '@/ui/theme';
-import { StatusMark } from '../shared/status-mark';
+import { SMALL_MARK, StatusMark } from '../shared/status-mark';
 import { SlipCalendar } from './slip-calendar';
 import { SlipText } from './slip-text';
 
@@ -19,12 +19,13 @@ const withWholeRanges = (text: string) => text.replaceAll('–', '–\u2060');
 
 function Line({ label, paise, notes, status, format = rupeesExact, strong, testID }: LineProps) {
   const { t } = useWords();
+  const room = useRoomForText(110);
   const variant = strong ? 'heading' : 'body';
   return (
     <Column>
       <Row wrap style={styles.line}>
-        {status && <StatusMark state={status} style={styles.swatch} />}
-        <SlipText variant={variant} style={styles.label}>
+        {status && <StatusMark small state={status} style={styles.swatch} />}
+        <SlipText variant={variant} style={room}>
           {withWholeRanges(label)}
         </SlipText>
         <SlipText variant={variant} testID={testID} style={styles.value}>
@@ -61,9 +62,7 @@ function Headline({ slip: { headline, receipts } }: { slip: Slip }) {
         <SlipText variant="label">{headline.label}</SlipText>
         {only && <SlipText style={layout.shrink}>· {only.label}</SlipText>}
       </Row>
-      <SlipText variant="display" maxFontSizeMultiplier={1.3}>
-        {rupees(headline.paise)}
-      </SlipText>
+      <SlipText variant="display">{rupees(headline.paise)}</SlipText>
       {only
         ? only.notes?.map((note) => (
             <SlipText key={note} variant="caption">
@@ -113,14 +112,11 @@ export function SlipSheet({ slip }: { slip: Slip }) {
   );
 }
 
-const SWATCH = 20;
-
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.control, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   caption: { rowGap: 0 },
   line: { alignItems: 'flex-start', columnGap: 6, rowGap: 0 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   value: { marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
-  swatch: { width: SWATCH, height: SWATCH, marginTop: 2, borderRadius: RADIUS.cell - 2 },
-  indented: { marginLeft: SWATCH + 6 },
+  swatch: { marginTop: 2 },
+  indented: { marginLeft: SMALL_MARK + 6 },
 });

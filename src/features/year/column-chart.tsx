@@ -4,7 +4,7 @@ import { sumOf } from '@/domain/lists';
 import { useWords } from '@/i18n/use-words';
 import { Column, layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { SPACE, themedStyles } from '@/ui/theme';
+import { themedStyles } from '@/ui/theme';
 
 /** These differ in pattern and lightness, so that the chart reads without colour. */
 type Pattern = 'solid' | 'pale' | 'striped' | 'dashed';
@@ -72,16 +72,14 @@ export function ColumnChart({ title, year, months, series, format }: Props) {
             </View>
           ))}
         </View>
-        <View style={layout.row}>
-          {monthsOfYear(year).map((month, index) => (
-            <View key={month} style={layout.grow}>
-              {index % 2 === 0 && (
-                <Text tone="muted" maxFontSizeMultiplier={1.2} style={styles.month}>
-                  {monthShort(month)}
-                </Text>
-              )}
-            </View>
-          ))}
+        <View style={styles.months}>
+          {monthsOfYear(year)
+            .filter((_, index) => index % 2 === 0)
+            .map((month) => (
+              <Text key={month} tone="muted" maxFontSizeMultiplier={1.2} style={styles.month}>
+                {monthShort(month)}
+              </Text>
+            ))}
         </View>
       </View>
       <Row wrap gap="md" style={styles.legend}>
@@ -122,8 +120,9 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
-  // Every other month is named, so a name may spread over its neighbours' room.
-  month: { fontSize: 12, lineHeight: 20, textAlign: 'center', marginHorizontal: -SPACE.md },
+  // Every other month is named, in the room of two. Half a column to the left centres each name.
+  months: { flexDirection: 'row', left: `${-100 / 24}%` },
+  month: { flex: 1, fontSize: 12, lineHeight: 20, textAlign: 'center' },
   legend: { rowGap: 0 },
   swatch: { width: 16, height: 12 },
 }));

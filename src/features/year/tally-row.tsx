@@ -5,10 +5,10 @@ import { rupees, rupeesExact } from '@/domain/money';
 import { STATUSES } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
 import { Icon } from '@/ui/icon';
-import { Column, layout, Row } from '@/ui/layout';
+import { Column, layout, Row, useRoomForText } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { RADIUS, SPACE, useColors } from '@/ui/theme';
+import { SPACE, useColors } from '@/ui/theme';
 import { StatusMark } from '../shared/status-mark';
 
 type Props = {
@@ -26,7 +26,7 @@ export function ShiftCounts({ counts, named }: Pick<Tally, 'counts'> & { named?:
     <Row wrap gap="md" style={styles.tight}>
       {statusesIn(counts).map((status) => (
         <Row key={status} gap="xs" style={layout.shrink}>
-          <StatusMark state={status} style={styles.swatch} />
+          <StatusMark small state={status} />
           <Text variant="caption" tone="muted" style={layout.shrink}>
             {named ? t(`salary.counts.${status}`, { total: counts[status] }) : counts[status]}
           </Text>
@@ -39,6 +39,7 @@ export function ShiftCounts({ counts, named }: Pick<Tally, 'counts'> & { named?:
 /** A month's or a helper's pay and shifts. It leads to their detail. */
 export function TallyRow({ label, tally, onPress }: Props) {
   const { t } = useWords();
+  const room = useRoomForText(120);
   const { muted } = useColors();
   const { payable, due, overpaid, counts, counted = true, over } = tally;
   const pay = counted ? rupeesExact(payable) : '';
@@ -59,7 +60,7 @@ export function TallyRow({ label, tally, onPress }: Props) {
     >
       <Column style={layout.grow}>
         <Row wrap style={[styles.tight, styles.top]}>
-          <Text style={styles.label}>{label}</Text>
+          <Text style={room}>{label}</Text>
           <Text variant="label" style={styles.pay}>
             {pay}
           </Text>
@@ -80,7 +81,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xs },
   top: { alignItems: 'flex-start' },
   tight: { rowGap: 0 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   pay: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
-  swatch: { width: 18, height: 18, borderRadius: RADIUS.cell - 3 },
 });

@@ -25,7 +25,7 @@ export function TotalCard({ year: { year, months, total } }: Props) {
         <Text variant="caption" tone="muted">
           {t('year.pay', { year })}
         </Text>
-        <Text variant="display" maxFontSizeMultiplier={1.2} testID="year-payable">
+        <Text variant="display" testID="year-payable">
           {rupeesExact(total.payable)}
         </Text>
         {running.length > 0 && (

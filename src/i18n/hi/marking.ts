@@ -13,7 +13,7 @@ export const marking: Pick<Catalogue, 'marking'> = {
     wholeDayInSentence: 'पूरा दिन',
     marked: '{{name}}: {{when}}, {{status}}',
     cleared: '{{name}}: {{when}} की हाज़िरी हटाई',
-    costs: 'हर शिफ़्ट {{amount}}',
+    costs: '{{amount}} हर शिफ़्ट',
     noCut: 'पैसा नहीं कटेगा',
     cancelledHint: 'पैसा नहीं कटेगा',
     leaveLeft_one: '{{count}} दिन बाकी',

@@ -13,7 +13,7 @@ export const marking: Pick<Catalogue, 'marking'> = {
     wholeDayInSentence: 'पूर्ण दिवस',
     marked: '{{name}}: {{when}}, {{status}}',
     cleared: '{{name}}: {{when}}, नोंद काढली',
-    costs: 'दर खेपेला {{amount}}',
+    costs: '{{amount}} दर खेपेला',
     noCut: 'पगार कापत नाही',
     cancelledHint: 'पगार कापत नाही',
     leaveLeft_one: '{{count}} दिवस बाकी',
