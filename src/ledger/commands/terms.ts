@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 import { versionOn } from '../../domain/contract';
 import { checked, hasAShift, termsEntry } from '../../domain/entries';
+import { followersOf } from '../../domain/term-history';
 import { changed, removed, type Change } from '../change';
-import { type Command } from '../command';
+import type { Command } from '../command';
 import { loadContract, loadRow } from '../load';
 
 export function versionsOf(helperId: string, terms: z.output<typeof termsEntry>) {
@@ -19,6 +20,9 @@ export function versionsOf(helperId: string, terms: z.output<typeof termsEntry>)
     },
   };
 }
+
+const following = (...history: Parameters<typeof followersOf>) =>
+  followersOf(...history).map(({ before, after }) => changed('salaryTerms', before, after));
 
 /** Starts a new version of the salary, the schedule or both: whichever differs on that date. */
 export const changeTerms: Command<{ helperId: string } & z.input<typeof termsEntry>> = async (
@@ -42,12 +46,26 @@ export const changeTerms: Command<{ helperId: string } & z.input<typeof termsEnt
     if (inForce.effectiveFrom !== date) return [changed(table, null, { ...after, id: newId() })];
     return [changed(table, inForce, after)];
   });
+  const superseded = versionOn(contract.salaryTerms, date);
+  // A version before the earliest one fills in her past, and supersedes nothing.
+  const later =
+    superseded.effectiveFrom > date ? [] : following(contract.salaryTerms, superseded, term);
   // The guards speak first: there is no point in asking about a change that will be refused.
-  await write(changes);
+  await write([...changes, ...later]);
   if (changes.some(({ before }) => before)) confirm({ code: 'replaceVersion', date });
 };
 
 export const deleteVersion: Command<{ table: 'salaryTerms' | 'schedules'; id: string }> = async (
   { db, write },
   { table, id },
-) => write([removed(table, await loadRow(db, table, id))]);
+) => {
+  const version = await loadRow(db, table, id);
+  const { salaryTerms } = await loadContract(db, version.helperId);
+  const term = salaryTerms.find((one) => one.id === id && table === 'salaryTerms');
+  const earlier = salaryTerms.filter(({ effectiveFrom }) => effectiveFrom < version.effectiveFrom);
+  const later =
+    term && earlier.length > 0
+      ? following(salaryTerms, term, versionOn(earlier, term.effectiveFrom))
+      : [];
+  await write([removed(table, version), ...later]);
+};
