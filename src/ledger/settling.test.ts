@@ -1,8 +1,10 @@
 import { household } from '@test/household';
 import { recordsOf } from '@test/invariants';
 import { stopOf } from '@test/ledger';
+import { handoversOf } from '../documents/handovers';
 import { isSquare } from '../domain/account';
 import { allocateAdvance } from './commands/advances';
+import { saveExtra } from './commands/extras';
 import { archiveHelper, rejoinHelper } from './commands/helpers';
 import { carryOverpayment } from './commands/overpayment';
 import { finaliseMonth } from './commands/periods';
@@ -124,6 +126,26 @@ describe('an overpayment', () => {
     cook.goTo('2026-07-03');
     await cook.act(carryOverpayment, { month, to });
     expect([await balances(), await advancesLeft()]).toEqual([months, advances]);
+  });
+
+  test('leaves a handed-over bonus with its payment, so that it is not paid again', async () => {
+    await cook.pay(6500_00, month);
+    cook.goTo('2026-06-20');
+    const bonus = { date: '2026-06-20', kind: 'BONUS', amountPaise: 300_00, description: '' };
+    await cook.act(saveExtra, { ...bonus, handedOverBy: 'CASH' });
+    await cook.act(carryOverpayment, { month, to: 'ADVANCE' });
+    const { payments, extras } = await cook.statement(month);
+    expect(payments).toMatchObject([
+      { amountPaise: 6000_00 },
+      { amountPaise: 300_00, extraId: extras[0].id },
+    ]);
+  });
+
+  test('carried to the next month is still one sum on her slip and her proof of payment', async () => {
+    await cook.pay(6500_00, month);
+    await cook.act(carryOverpayment, { month, to: 'NEXT_MONTH' });
+    const { payments } = await recordsOf(cook.app);
+    expect(handoversOf(payments)).toMatchObject([{ paise: 6500_00 }]);
   });
 
   test('is not carried into a month that she does not work', async () => {

@@ -1,6 +1,6 @@
 import { withoutParts } from '../../domain/book';
 import { addMonths, type Month } from '../../domain/calendar';
-import { sumOf } from '../../domain/lists';
+import { sortedBy, sumOf } from '../../domain/lists';
 import { spread } from '../../domain/money';
 import { Refusal } from '../../domain/refusal';
 import { worksAfter } from '../../domain/settlement';
@@ -25,7 +25,11 @@ export const carryOverpayment: Command<Carry> = async (context, { helperId, mont
 
   const next = addMonths(month, 1);
   const amountOf = ({ amountPaise }: { amountPaise: number }) => amountPaise;
-  const fromPayments = spread(-statement.balance, [...statement.payments].reverse(), amountOf);
+  // An extra that lost its payment would look as if it were still to be handed over.
+  const latestFirst = sortedBy([...statement.payments].reverse(), ({ extraId }) =>
+    extraId === null ? 'plain' : 'tied',
+  );
+  const fromPayments = spread(-statement.balance, latestFirst, amountOf);
   const fromAdvances = spread(
     -statement.balance - sumOf(fromPayments, ({ paise }) => paise),
     statement.advances
@@ -39,7 +43,9 @@ export const carryOverpayment: Command<Carry> = async (context, { helperId, mont
   await context.write([
     ...fromPayments.flatMap(({ source, paise }) => {
       const before = withoutParts(source);
-      const unlinked = { ...before, extraId: null };
+      // Parts that share a settling are shown as the one sum that she was handed.
+      const settledWith = before.settledWith ?? (to === 'NEXT_MONTH' ? month : null);
+      const unlinked = { ...before, settledWith, extraId: null };
       const destination =
         to === 'ADVANCE'
           ? {
@@ -48,7 +54,7 @@ export const carryOverpayment: Command<Carry> = async (context, { helperId, mont
               settledWith: null,
               instalmentPaise: paise,
             }
-          : { periodMonth: next, settledWith: before.settledWith ?? month };
+          : { periodMonth: next };
       return [
         changed('payments', before, less(unlinked, paise)),
         added('payments', newPayment(context, { ...unlinked, ...destination, amountPaise: paise })),
