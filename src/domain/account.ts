@@ -66,6 +66,10 @@ export function monthBalances(
 export const unsettledBefore = (account: Account, month: Month) =>
   account.months.filter((entry) => entry.month < month && entry.balance !== 0);
 
+/** The months before `month` for which she is still owed something. */
+export const duesBefore = (account: Account, month: Month) =>
+  unsettledBefore(account, month).filter(({ balance }) => balance > 0);
+
 /** All dues against all advances. Above zero the household owes her; below it, she owes. */
 export const netOf = ({ months, advances }: Account): Paise =>
   sumOf(months, ({ balance }) => balance) - totalLeft(advances);

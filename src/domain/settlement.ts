@@ -1,4 +1,4 @@
-import { unsettledBefore, type Account, type MonthBalance } from './account';
+import { duesBefore, type Account, type MonthBalance } from './account';
 import { allocatedTo, totalLeft, type Advance } from './advances';
 import type { Book } from './book';
 import { addMonths, daysOf, lastDayOf, monthOf, type Day, type Month } from './calendar';
@@ -86,7 +86,7 @@ export function settlementOf(
   const chosen = choices.recover ?? (settled ? 0 : undefined);
   const recoveries = recoveriesOf(statement, chosen && Math.min(chosen, mostRecoverable));
   const recovered = sumOf(recoveries, ({ paise }) => paise);
-  const earlierDues = unsettledBefore(account, month).filter(({ balance }) => balance > 0);
+  const earlierDues = duesBefore(account, month);
   const dues = [
     ...(choices.includeEarlier === false ? [] : earlierDues),
     { month, balance: Math.max(0, statement.balance - recovered) },
@@ -135,7 +135,7 @@ export function settlementOf(
  * never settled, or else the latest one with a shortfall.
  */
 export function nextToSettle(account: Account, today: Day) {
-  const dues = unsettledBefore(account, monthOf(today)).filter(({ balance }) => balance > 0);
+  const dues = duesBefore(account, monthOf(today));
   const next = dues.find((entry) => !isSettled(entry)) ?? dues.at(-1);
   if (!next) return null;
   const instalments = isSettled(next)

@@ -92,6 +92,19 @@ test('a shortfall and an excess each show on both months’ slips', async () => 
   expect(pairs(august.lines).at(-1)).toEqual(['Paid with July’s pay', -200_00]);
 });
 
+test('it tells what is still due from earlier months, until that is paid', async () => {
+  const { app, id, slip } = await household();
+  await settleOn(app, '2026-07-03', id, '2026-06', { paying: 5500_00 });
+  await settleOn(app, '2026-08-02', id, '2026-07', { includeEarlier: false });
+  expect(await slip('2026-07')).toMatchObject({
+    headline: { label: 'Received', paise: 6000_00 },
+    notices: ['₹500.00 is still to be paid for earlier months.'],
+  });
+  expect((await slip('2026-06')).notices).toEqual([]);
+  await settleOn(app, '2026-08-02', id, '2026-06');
+  expect((await slip('2026-07')).notices).toEqual([]);
+});
+
 test('a part month with a raise gives its dates and sums', async () => {
   const { app, id, slip } = await household({ joinDate: '2026-06-08' });
   const raise = { ...COOK, helperId: id, effectiveFrom: '2026-06-16', monthlyAmountPaise: 7000_00 };

@@ -2,7 +2,7 @@
 import type { Advance } from '../../domain/advances';
 import { yearOf, type Day, type Month } from '../../domain/calendar';
 import { groupedBy, sumOf, totalPaise } from '../../domain/lists';
-import { rupeesExact } from '../../domain/money';
+import { rupeesExact, type Paise } from '../../domain/money';
 import type { Payment } from '../../domain/records';
 import { paidMonthOf, type Statement } from '../../domain/statement';
 import type { Words } from '../../i18n/words';
@@ -11,8 +11,14 @@ import { slipAdvanceOf } from './advance';
 import { slipCalendarOf } from './calendar';
 import { earningLinesOf, type SlipLine } from './pay';
 
-/** A statement, with every advance that she ever had, and the day on which both were read. */
-export type SlipSource = { statement: Statement; advances: Advance[]; today: Day };
+export type SlipSource = {
+  statement: Statement;
+  /** Every advance that she ever had. */
+  advances: Advance[];
+  /** What is still unpaid of the months before this one. */
+  earlierDue: Paise;
+  today: Day;
+};
 export type Slip = ReturnType<typeof slipOf>;
 
 /**
@@ -55,7 +61,7 @@ function moneyOf(words: Words, statement: Statement) {
   return { lines, receipts };
 }
 
-export function slipOf(words: Words, { statement, advances, today }: SlipSource) {
+export function slipOf(words: Words, { statement, advances, earlierDue, today }: SlipSource) {
   const { t } = words;
   const { helper, month, figures, balance, earlierPayable, finalised, canFinalise } = statement;
   const { lines: moneyLines, receipts } = moneyOf(words, statement);
@@ -84,6 +90,7 @@ export function slipOf(words: Words, { statement, advances, today }: SlipSource)
     notices: [
       ...(finalised || canFinalise ? [] : [t('slip.notOver')]),
       ...(earlierPayable === null ? [] : [corrected(earlierPayable)]),
+      ...(earlierDue > 0 ? [t('slip.earlierUnpaid', { amount: rupeesExact(earlierDue) })] : []),
     ],
     calendar: slipCalendarOf(statement, today),
     lines,

@@ -15,6 +15,7 @@ export const slip = {
     overpaid: 'Paid extra',
     notOver: 'The month isn’t over, so this may change.',
     corrected: 'The month’s pay was corrected from {{before}} to {{now}}.',
+    earlierUnpaid: '{{amount}} is still to be paid for earlier months.',
     twoMarks: 'Two marks a day: morning and evening.',
     salary: 'Salary',
     perMonth: '{{dates}}: {{amount}} a month',

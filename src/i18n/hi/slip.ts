@@ -17,6 +17,7 @@ export const slip: Pick<Catalogue, 'slip'> = {
     overpaid: 'ज़्यादा दिए',
     notOver: 'महीना पूरा नहीं हुआ है, इसलिए हिसाब बदल सकता है।',
     corrected: 'हिसाब सुधारा गया: इस महीने पहले {{before}} बने थे, अब {{now}} बने हैं।',
+    earlierUnpaid: 'पिछले महीनों के {{amount}} अभी मिलने बाकी हैं।',
     twoMarks: 'एक दिन के दो निशान: सुबह और शाम।',
     salary: 'तनख़्वाह',
     perMonth: '{{dates}}: महीने के {{amount}}',

@@ -17,6 +17,7 @@ export const slip: Pick<Catalogue, 'slip'> = {
     overpaid: 'जास्त दिले',
     notOver: 'महिना अजून संपलेला नाही, म्हणून हिशोब बदलू शकतो.',
     corrected: 'हिशोब दुरुस्त केला: या महिन्याचे आधी {{before}} झाले होते, आता {{now}} झाले.',
+    earlierUnpaid: 'मागच्या महिन्यांचे {{amount}} अजून मिळायचे आहेत.',
     twoMarks: 'एका दिवसाच्या दोन खुणा: सकाळ आणि संध्याकाळ.',
     salary: 'पगार',
     perMonth: '{{dates}}: महिन्याला {{amount}}',
