@@ -72,6 +72,16 @@ test('each kind of copy is pruned apart, by the order made, even if the clock go
   ]);
 });
 
+test('the copy made before a restore does not push out the copy that is being restored', async () => {
+  const app = await household();
+  const { name } = await makeSafetyCopy(app.ledger, 'restore');
+  for (let more = 0; more < 2; more++) await makeSafetyCopy(app.ledger, 'restore');
+  await makeSafetyCopy(app.ledger, 'restore', { sparing: name });
+  expect((await listCopies()).map((copy) => copy.name)).toContain(name);
+  await makeSafetyCopy(app.ledger, 'restore');
+  expect(await listCopies()).toHaveLength(3);
+});
+
 function fullDisk() {
   throw new Error('ENOSPC: no space left on device');
 }

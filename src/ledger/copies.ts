@@ -18,20 +18,31 @@ import { copyFolderQuery } from './queries/backup-status';
 
 export const listCopies = async () => copiesAmong(await listStored());
 
+type CopyOptions = {
+  onProgress?: OnProgress;
+  /** A copy that is about to be restored, and must still be there if that is stopped or fails. */
+  sparing?: string;
+};
+
 /** Null for an empty ledger, which has nothing to lose and must not push out a useful copy. */
-export async function makeCopy(read: Read, reason: CopyReason, onProgress?: OnProgress) {
+export async function makeCopy(
+  read: Read,
+  reason: CopyReason,
+  { onProgress, sparing }: CopyOptions = {},
+) {
   const exported = await exportBackup(read, now, (fraction) => onProgress?.(fraction / 2));
   if (exported.isEmpty) return null;
   const earlier = await listCopies();
   const name = nextCopyName(earlier, reason, exported.at);
   await writeStored(name, exported.parts, (fraction) => onProgress?.((1 + fraction) / 2));
+  const needless = supersededBy(reason, earlier).filter((old) => old.name !== sparing);
   // An old copy that won't go is tried again next time, and the new one stands.
-  await Promise.allSettled(supersededBy(reason, earlier).map((old) => deleteStored(old.name)));
+  await Promise.allSettled(needless.map((old) => deleteStored(old.name)));
   return { ...exported, name };
 }
 
-export const makeSafetyCopy = (ledger: Ledger, reason: CopyReason, onProgress?: OnProgress) =>
-  makeCopy(readerOf(ledger), reason, onProgress);
+export const makeSafetyCopy = (ledger: Ledger, reason: CopyReason, options?: CopyOptions) =>
+  makeCopy(readerOf(ledger), reason, options);
 
 /** Only this install's files are pruned: the folder may hold all that is left of an earlier one. */
 async function addToFolder(folder: CopyFolder, name: string, parts: string[]): Promise<CopyFolder> {

@@ -1,4 +1,5 @@
 import { localDayOf, localTimeOf } from '../../domain/calendar';
+import { sumOf } from '../../domain/lists';
 import type { Settings, TableName } from '../../domain/records';
 
 export const FORMAT = 'helper-ledger';
@@ -21,6 +22,13 @@ export function writeBackup(tables: TableTexts, settings: Settings, now: Date) {
     parts.push(`,\n"${name}":[`, first.slice(1), ...rest, ']');
   }
   return [...parts, '}\n'];
+}
+
+/** Whether a file of these parts would be refused for its size when it is picked. */
+export function isOverLimit(parts: string[]) {
+  // A UTF-16 unit takes three bytes at most, so an ordinary backup need not be encoded.
+  if (sumOf(parts, (part) => part.length * 3) <= MOST_BACKUP_BYTES) return false;
+  return sumOf(parts, (part) => new TextEncoder().encode(part).length) > MOST_BACKUP_BYTES;
 }
 
 /** `2026-06-24-0905`, on the device's clock. */

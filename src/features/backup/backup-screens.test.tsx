@@ -8,6 +8,7 @@ import { sqliteControl } from '@test/stand-ins/expo-sqlite-native';
 import { pickerControl } from '@test/stand-ins/packages/expo-document-picker';
 import { fileControl } from '@test/stand-ins/packages/expo-file-system';
 import { sharingControl } from '@test/stand-ins/packages/expo-sharing';
+import * as writer from '@/documents/backup/writer';
 import { listCopies, makeSafetyCopy } from '@/ledger/copies';
 
 const HOUSEHOLD = { name: 'backup.json', content: fixture('backups/good/household.json') };
@@ -48,6 +49,18 @@ test('a backup counts only once it is in the folder and has been read back', asy
   expect(saved()).toEqual([expect.stringMatching(/^helper-ledger-2026-06-24-09\d{4}\.json$/)]);
   const file = JSON.parse(readFileSync(`${fileControl.outside('Backups')}/${saved()[0]}`, 'utf8'));
   expect(file).toMatchObject({ helpers: [{ name: 'Nanny' }], settings: { theme: 'device' } });
+});
+
+test('a backup that is too large to restore is kept, but says so and does not count', async () => {
+  const parts = Array(34).fill('अ'.repeat(1024 * 1024));
+  expect([writer.isOverLimit(parts), writer.isOverLimit(parts.slice(1))]).toEqual([true, false]);
+
+  jest.spyOn(writer, 'isOverLimit').mockReturnValueOnce(true);
+  await withNanny('/settings');
+  await press('Save a backup');
+  await see(/too large to restore/);
+  expect(saved()).toHaveLength(1);
+  await see('No backup yet');
 });
 
 test('Home’s offer shares a backup, and stays until the user says that it was sent', async () => {

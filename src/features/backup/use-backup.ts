@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { BACKUP_TYPE, backupNameAt } from '@/documents/backup/writer';
+import { BACKUP_TYPE, backupNameAt, isOverLimit } from '@/documents/backup/writer';
 import { causeOf } from '@/i18n/problems';
 import { useWords } from '@/i18n/use-words';
 import { now } from '@/platform/clock';
@@ -35,6 +35,7 @@ export function useBackup() {
     );
     const name = backupNameAt(at);
     if (!(await (how === 'save' ? work.saveBackupFile : send)(name, parts))) return;
+    if (isOverLimit(parts)) return toast({ message: t('backup.overLimit'), failure: true });
     await ledger.run(work.noteBackup, { at, revision });
     if (how === 'save') toast({ message: t('backup.saved', { name }) });
   }

@@ -10,7 +10,7 @@ import { useLedger } from '../shared/use-ledger';
 import { loadWork } from './load-work';
 import { problemText } from './problem-text';
 
-export type Ready = RestorePreview & { backup: BackupFile; summary: Summary; isCopy: boolean };
+export type Ready = RestorePreview & { backup: BackupFile; summary: Summary; copyName?: string };
 type Step = 'checking' | 'copying' | 'restoring';
 
 type Stage =
@@ -56,25 +56,25 @@ export function useRestore() {
     return onProgress;
   }
 
-  async function check(text: string, isCopy: boolean): Promise<Stage> {
+  async function check(text: string, copyName?: string): Promise<Stage> {
     const onProgress = begin('checking');
     const work = await loadWork();
     const reading = await work.readWithProgress(text, onProgress);
     if ('problem' in reading) return refusal(reading.problem);
     const preview = await ledger.read(work.restorePreviewQuery(reading.backup));
-    return { name: 'ready', ...reading, ...preview, isCopy };
+    return { name: 'ready', ...reading, ...preview, copyName };
   }
 
   async function pick(): Promise<Stage> {
     setStage({ name: 'picking' });
     const file = await pickTextFile(MOST_BACKUP_BYTES);
     if (file === null) return { name: 'idle' };
-    return file === 'tooLarge' ? refusal({ code: file }) : check(file.text, false);
+    return file === 'tooLarge' ? refusal({ code: file }) : check(file.text);
   }
 
   async function openCopy(name: string) {
     begin('checking');
-    return check(await (await loadWork()).readStored(name), true);
+    return check(await (await loadWork()).readStored(name), name);
   }
 
   /** Damaged records can't be copied, and a restore is how they are mended. */
@@ -87,17 +87,17 @@ export function useRestore() {
       destructive: true,
     });
 
-  async function replace({ backup, isCopy }: Ready): Promise<Stage> {
+  async function replace({ backup, copyName }: Ready): Promise<Stage> {
     // An Undo still on screen would belong to the records being replaced.
     toast(null);
-    const onCopying = begin('copying');
+    const copying = { onProgress: begin('copying'), sparing: copyName };
     const work = await loadWork();
-    const copy = await work.makeSafetyCopy(ledger, 'restore', onCopying).then(
+    const copy = await work.makeSafetyCopy(ledger, 'restore', copying).then(
       (made) => ({ undoWith: made?.name }),
       async (error: unknown) => (!stopping.current && (await goesOnWithoutCopy(error)) ? {} : null),
     );
     if (!copy) return { name: 'idle' };
-    const savedAt = isCopy ? undefined : new Date(backup.exportedAt);
+    const savedAt = copyName ? undefined : new Date(backup.exportedAt);
     await ledger.run(work.restore, { ...backup, savedAt, onProgress: begin('restoring') });
     return { name: 'done', ...copy };
   }

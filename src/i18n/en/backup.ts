@@ -7,6 +7,8 @@ export const backup = {
     save: 'Save a backup',
     share: 'Send a backup',
     saved: 'Backup saved as {{name}}',
+    overLimit:
+      'This backup is over 100 MB, too large to restore. Keep the file, delete a helper who has left, and back up again.',
     notSaved: 'The backup was not saved. Check for free space, or try another folder. ({{cause}})',
     sent: {
       title: 'Did you send it?',
