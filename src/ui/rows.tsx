@@ -70,7 +70,7 @@ export function LinkRow({ label, detail, value, icon, ...props }: LinkProps) {
             {value}
           </Text>
         )}
-      </Row>{' '}
+      </Row>
       <Icon shape={ChevronRight} size={18} color={colors.muted} />
     </Tappable>
   );
