@@ -12,8 +12,7 @@ import { shiftKey } from '../domain/statement';
 import { STATUSES, type Status } from '../domain/vocabulary';
 
 /** One helper's records for one year. */
-export type YearRecords = {
-  contract: Contract;
+export type YearRecords = Contract & {
   snapshots: Figures[];
   totals: MonthTotals[];
   /** The status of each marked shift in the open months, by `shiftKey`. */
@@ -58,8 +57,8 @@ function tallyOf(parts: Tally[]) {
 }
 
 function monthsOf(records: YearRecords, year: number, today: Day): YearMonth[] {
-  const { contract, snapshots, totals, marks } = records;
-  const countedOnes = countedMonths(contract.helper, totals, today);
+  const { helper, snapshots, totals, marks } = records;
+  const countedOnes = countedMonths(helper, totals, today);
   const markedOnes = new Set([...marks.keys()].map(monthOf));
   const shown = (month: Month) => countedOnes.includes(month) || markedOnes.has(month);
 
@@ -72,7 +71,7 @@ function monthsOf(records: YearRecords, year: number, today: Day): YearMonth[] {
       const figures =
         snapshot ??
         calculatePay(
-          contract,
+          records,
           month,
           (date, shift) => marks.get(shiftKey({ date, shift })) ?? 'NOT_MARKED',
           sums?.extras ?? 0,
@@ -84,7 +83,7 @@ function monthsOf(records: YearRecords, year: number, today: Day): YearMonth[] {
       return {
         month,
         counted,
-        over: snapshot !== undefined || canFinalise(contract.helper, month, today),
+        over: snapshot !== undefined || canFinalise(helper, month, today),
         counts: figures.counts,
         payable,
         paid,
@@ -96,9 +95,9 @@ function monthsOf(records: YearRecords, year: number, today: Day): YearMonth[] {
 }
 
 function helperYearOf(records: YearRecords, year: number, today: Day) {
-  const { contract, payments, repayments } = records;
+  const { helper, payments, repayments } = records;
   const months = monthsOf(records, year, today);
-  return { helper: contract.helper, months, total: tallyOf(months), payments, repayments };
+  return { helper, months, total: tallyOf(months), payments, repayments };
 }
 
 /** `household` is every helper, and `records` is one helper's, or everyone's when `helper` is null. */

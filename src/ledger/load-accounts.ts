@@ -1,6 +1,6 @@
 // Balances over all of a helper's months, from sums that SQLite makes. A finalised month costs
 // one row at most, and an open one only its unpaid shifts, so years of marks are never read.
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { countedMonths, monthBalances, type Account, type MonthTotals } from '../domain/account';
 import { advancesIn } from '../domain/advances';
 import type { PaymentWithParts } from '../domain/book';
@@ -31,6 +31,14 @@ const MONTH_TOTALS = sql`
       from payments where settled_with is not null and helper_id = helpers.id
   ) group by month`;
 
+const TOTALS_OBJECT = sql`json_object(
+  'month', month, 'frozenPayable', frozen, 'extras', extras, 'salaryPaid', paid,
+  'advanceAllocated', allocated, 'settledOn', settled)`;
+
+/** Within `loadContracts`, each helper's `MonthTotals` for the months that match. */
+export const herTotals = (where: SQL) =>
+  sql`json((select json_group_array(${TOTALS_OBJECT}) from (${MONTH_TOTALS}) where ${where}))`;
+
 type Loaded = Contract & {
   sums: { totals: MonthTotals[]; closed: Month[] };
   advances: PaymentWithParts[];
@@ -49,9 +57,7 @@ export async function loadStandings(db: Db, today: Day, helperId?: string) {
     advances: hers('payments', isOutstanding, withParts()),
     sums: sql`json((select json_object(
       'closed', json_group_array(month) filter (where ${isClosed}),
-      'totals', json_group_array(json_object(
-        'month', month, 'frozenPayable', frozen, 'extras', extras, 'salaryPaid', paid,
-        'advanceAllocated', allocated, 'settledOn', settled)) filter (where not ${isClosed})
+      'totals', json_group_array(${TOTALS_OBJECT}) filter (where not ${isClosed})
       ) from (${MONTH_TOTALS})))`,
   });
   return helpers.map(({ sums: { totals, closed }, advances, ...contract }) => {

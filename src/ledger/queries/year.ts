@@ -1,15 +1,13 @@
-// Reads one year only. A finalised month is its snapshot, so only open months' marks are read.
-import { and, between, eq, sql, type SQLWrapper } from 'drizzle-orm';
+// A finalised month is its snapshot, so only the year's open months have their marks read.
+import { sql } from 'drizzle-orm';
 import { monthsOfYear, yearFrom, type Year, type YearRecords } from '../../documents/year';
-import { monthOf, yearOf, type Month } from '../../domain/calendar';
-import { groupedBy, totalPaise } from '../../domain/lists';
-import { paidMonthOf } from '../../domain/statement';
+import type { Month } from '../../domain/calendar';
 import type { Status } from '../../domain/vocabulary';
 import type { Db } from '../../storage/connection';
-import { isAmong } from '../../storage/rows';
-import { allocations, extras, payments, periods, repayments } from '../../storage/schema';
+import { listOf } from '../../storage/json';
 import { found, type Query } from '../command';
-import { loadContracts } from '../load';
+import { hers, loadContracts } from '../load';
+import { herTotals } from '../load-accounts';
 
 /** Each helper's marks in some months, as one row for each status. */
 async function loadMarks(db: Db, months: [helperId: string, month: Month][]) {
@@ -28,90 +26,35 @@ async function loadMarks(db: Db, months: [helperId: string, month: Month][]) {
     );
 }
 
-async function loadMoney(db: Db, year: number, helperIds: string[]) {
-  const inYear = (dayOrMonth: SQLWrapper) => between(dayOrMonth, `${year}-01`, `${year}-12-31`);
-  const theirs = isAmong(payments.helperId, helperIds);
-  const { helperId } = payments;
-  return {
-    periods: await db
-      .select()
-      .from(periods)
-      .where(and(isAmong(periods.helperId, helperIds), inYear(periods.month))),
-    extras: await db
-      .select()
-      .from(extras)
-      .where(and(isAmong(extras.helperId, helperIds), inYear(extras.date))),
-    payments: await db
-      .select()
-      .from(payments)
-      .where(sql`${theirs} and (${inYear(payments.date)} or ${inYear(payments.periodMonth)})`),
-    allocations: await db
-      .select({ helperId, month: allocations.periodMonth, amountPaise: allocations.amountPaise })
-      .from(allocations)
-      .innerJoin(payments, eq(payments.id, allocations.paymentId))
-      .where(and(theirs, inYear(allocations.periodMonth))),
-    repayments: await db
-      .select({ helperId, date: repayments.date, amountPaise: repayments.amountPaise })
-      .from(repayments)
-      .innerJoin(payments, eq(payments.id, repayments.paymentId))
-      .where(and(theirs, inYear(repayments.date), eq(repayments.kind, 'REPAID'))),
-  };
-}
-
-function recordsOf(money: Awaited<ReturnType<typeof loadMoney>>, year: number, helperId: string) {
-  const hers = <Row extends { helperId: string }>(rows: Row[]) =>
-    rows.filter((row) => row.helperId === helperId);
-  const snapshots = hers(money.periods).flatMap(({ snapshot }) => snapshot ?? []);
-  const salary = hers(money.payments).filter(({ type }) => type === 'SALARY');
-  const paidIn = groupedBy(salary, paidMonthOf);
-  const extrasIn = groupedBy(hers(money.extras), ({ date }) => monthOf(date));
-  const allocatedIn = groupedBy(hers(money.allocations), ({ month }) => month);
-  return {
-    snapshots,
-    totals: monthsOfYear(year).map((month) => ({
-      month,
-      frozenPayable: snapshots.find((figures) => figures.month === month)?.payable ?? null,
-      extras: totalPaise(extrasIn.get(month) ?? []),
-      salaryPaid: totalPaise(paidIn.get(month) ?? []),
-      advanceAllocated: totalPaise(allocatedIn.get(month) ?? []),
-      // It has no bearing on which months count, or on their figures.
-      settledOn: null,
-    })),
-    payments: hers(money.payments).filter(({ date }) => yearOf(date) === year),
-    repayments: hers(money.repayments),
-  };
+function loadMoney(db: Db, year: number, helperId?: string) {
+  // A month sorts before its own days, so these bounds serve for both.
+  const inYear = sql`between ${`${year}-01`} and ${`${year}-12-31`}`;
+  const isHers = sql`payment_id in (select id from payments where helper_id = helpers.id)`;
+  return loadContracts<Omit<YearRecords, 'marks'>>(db, helperId, {
+    snapshots: hers('periods', sql`month ${inYear} and status = 'FINALISED'`, sql`json(snapshot)`),
+    totals: herTotals(sql`month ${inYear}`),
+    payments: hers('payments', sql`date ${inYear}`),
+    repayments: listOf('repayments', sql`${isHers} and date ${inYear} and kind = 'REPAID'`),
+  });
 }
 
 /** One helper's year, or the household's. */
 export const yearQuery = (year: number, helperId?: string): Query<Year> => ({
   key: ['year', year, helperId],
   fetch: async (db, today) => {
-    const all = await loadContracts(db);
+    const household = (await loadContracts(db)).map(({ helper }) => helper);
     const chosen =
-      helperId === undefined ? null : found(all.find((one) => one.helper.id === helperId));
-    const contracts = chosen ? [chosen] : all;
-    const money = await loadMoney(
-      db,
-      year,
-      contracts.map(({ helper }) => helper.id),
-    );
-    const unmarked = contracts.map((contract) => ({
-      contract,
-      ...recordsOf(money, year, contract.helper.id),
-    }));
+      helperId === undefined ? null : found(household.find(({ id }) => id === helperId));
+    const unmarked = await loadMoney(db, year, helperId);
     const marksOf = await loadMarks(
       db,
-      unmarked.flatMap(({ contract, totals }) =>
-        totals
-          .filter(({ frozenPayable }) => frozenPayable === null)
-          .map(({ month }): [string, Month] => [contract.helper.id, month]),
+      unmarked.flatMap(({ helper, snapshots }) =>
+        monthsOfYear(year)
+          .filter((month) => !snapshots.some((figures) => figures.month === month))
+          .map((month): [string, Month] => [helper.id, month]),
       ),
     );
-    const records: YearRecords[] = unmarked.map((hers) => ({
-      ...hers,
-      marks: marksOf(hers.contract.helper.id),
-    }));
-    const household = all.map(({ helper }) => helper);
-    return yearFrom({ year, today, household, helper: chosen?.helper ?? null }, records);
+    const records = unmarked.map((own) => ({ ...own, marks: marksOf(own.helper.id) }));
+    return yearFrom({ year, today, household, helper: chosen }, records);
   },
 });
