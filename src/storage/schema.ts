@@ -1,13 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
-import {
-  check,
-  index,
-  integer,
-  sqliteTable,
-  text,
-  uniqueIndex,
-  type SQLiteColumn,
-} from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { Helper } from '../domain/records';
 import type { Figures } from '../domain/snapshot';
 import {
@@ -23,17 +15,7 @@ import {
   STATUSES,
   type Status,
 } from '../domain/vocabulary';
-
-// A CHECK passes when it is NULL, so each of these also allows NULL in a nullable column.
-const oneOf = (column: SQLiteColumn) =>
-  sql`${column} in (${sql.raw((column.enumValues ?? []).map((value) => `'${value}'`).join(', '))})`;
-const isDay = (column: SQLiteColumn) => sql`date(${column}, '+0 days') is ${column}`;
-const isMonth = (column: SQLiteColumn) => sql`strftime('%Y-%m', ${column} || '-01') is ${column}`;
-// An INTEGER column would otherwise accept a fraction.
-const isWhole = (column: SQLiteColumn, from: number, to = Number.MAX_SAFE_INTEGER) =>
-  sql`typeof(${column}) in ('integer', 'null') and ${column} ${sql.raw(`between ${from} and ${to}`)}`;
-const checks = (table: string, rules: Record<string, SQL>) =>
-  Object.entries(rules).map(([name, rule]) => check(`${table}_${name}`, rule));
+import { checks, isDay, isMonth, isWhole, oneOf } from './checks';
 
 const id = () => text().primaryKey();
 const flag = () => integer({ mode: 'boolean' }).notNull();
