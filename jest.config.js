@@ -23,6 +23,8 @@ const project = (displayName, platform, testMatch, setupFilesAfterEnv) => ({
   testMatch,
   moduleNameMapper,
   setupFilesAfterEnv,
+  // Large ledgers come from the benchmark's generator.
+  transform: { 'bench/.*\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@tanstack|standard-navigation))',
   ],

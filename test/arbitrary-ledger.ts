@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { addDays } from '@/domain/calendar';
 import { Refusal } from '@/domain/refusal';
 import { undo } from '@/ledger/commands/undo';
-import { backupQuery } from '@/ledger/queries/backup';
 import { movesFor } from './arbitrary-commands';
+import { backupQuery } from './backups';
 import { testLedger, YES_TO_ALL } from './ledger';
 
 /** How often each kind of step comes up. All but `undo` and `wait` are keys of `movesFor`. */

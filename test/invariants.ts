@@ -1,6 +1,6 @@
 import { netOf } from '@/domain/account';
 import { sumOf, totalPaise } from '@/domain/lists';
-import { backupQuery } from '@/ledger/queries/backup';
+import { backupQuery } from './backups';
 
 /** All the records in an order that doesn't depend on when they were written. */
 export const inOrder = ({ settings, ...tables }) =>

@@ -19,5 +19,5 @@ export async function renderApp({
   });
   jest.setSystemTime(new Date(at));
   await rendering;
-  return { ...home, prepared, pathname: () => rendering.getPathname() };
+  return { ...home, prepared };
 }

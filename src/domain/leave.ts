@@ -1,7 +1,6 @@
 // Paid leave is an allowance that marking proposes from. It changes no formula.
 import { sumOf } from './lists';
-import type { ShiftRef, StatementDay } from './statement';
-import { shiftKey } from './statement';
+import { shiftKey, type ShiftRef, type StatementDay } from './statement';
 import type { Shift } from './vocabulary';
 
 /** Leave is counted in half days: one shift of two is 1, and a day's only shift is 2. */

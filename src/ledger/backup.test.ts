@@ -1,11 +1,10 @@
 import { arbitrarySteps, play } from '@test/arbitrary-ledger';
-import { backupText, fixture } from '@test/backups';
+import { backupQuery, backupText, fixture, readBackup } from '@test/backups';
 import { inOrder, recordsOf } from '@test/invariants';
 import { largeBackup } from '@test/large-backup';
 import { testLedger } from '@test/ledger';
 import fc from 'fast-check';
 import { readdirSync } from 'node:fs';
-import { readBackup } from '../documents/backup/reader';
 import { statementOf } from '../domain/statement';
 import { TABLE_NAMES } from '../storage/rows';
 import { deleteHelper } from './commands/delete-helper';
@@ -13,7 +12,6 @@ import { restore } from './commands/restore';
 import { changeSettings } from './commands/settings';
 import { exportBackup } from './export-backup';
 import { accountsQuery } from './queries/accounts';
-import { backupQuery } from './queries/backup';
 import { restorePreviewQuery } from './queries/restore-preview';
 import { booksQuery } from './queries/statements';
 

@@ -1,10 +1,10 @@
+import { readBackup } from '@test/backups';
 import { recordsOf } from '@test/invariants';
 import { testLedger } from '@test/ledger';
 import { sqliteControl } from '@test/stand-ins/expo-sqlite-native';
 import { fileControl } from '@test/stand-ins/packages/expo-file-system';
 import { sql } from 'drizzle-orm';
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { readBackup } from '../documents/backup/reader';
 import { pickFolder } from '../platform/backup-file';
 import { readStored } from '../platform/copy-store';
 import { answerOffer, noteBackup } from './commands/backup-status';

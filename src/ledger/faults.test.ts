@@ -1,11 +1,10 @@
-import { backupText, fixture } from '@test/backups';
+import { backupQuery, backupText, fixture, readBackup } from '@test/backups';
 import { largeBackup } from '@test/large-backup';
 import { testLedger } from '@test/ledger';
 import { sqliteControl } from '@test/stand-ins/expo-sqlite-native';
 import { sql } from 'drizzle-orm';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
-import { readBackup } from '../documents/backup/reader';
 import { failureText } from '../i18n/problems';
 import { english } from '../i18n/words';
 import { migrate } from '../storage/migrate';
@@ -13,7 +12,6 @@ import { deleteHelper } from './commands/delete-helper';
 import { finaliseMonth } from './commands/periods';
 import { restore } from './commands/restore';
 import { NewerDatabase, openLedger } from './open-ledger';
-import { backupQuery } from './queries/backup';
 
 const full = readBackup(fixture('formats/backup-1.json')).backup;
 const household = readBackup(fixture('backups/good/household.json')).backup;
@@ -72,7 +70,7 @@ test('a full disk leaves the old data whole, is named, and is recovered from', a
 
   await limitPages(1e6);
   await app.run(restore, large);
-  expect((await app.read(backupQuery)).attendance).toHaveLength(3200);
+  expect((await app.read(backupQuery)).attendance).toHaveLength(large.attendance.length);
 });
 
 test('a database from a newer release is refused untouched', async () => {

@@ -1,10 +1,10 @@
+import { backupQuery } from '@test/backups';
 import { COOK, stopOf, testLedger } from '@test/ledger';
 import { sql } from 'drizzle-orm';
 import { allocateAdvance } from './commands/advances';
 import { deletePayment, savePayment } from './commands/payments';
 import { finaliseMonth } from './commands/periods';
 import { changeTerms, deleteVersion } from './commands/terms';
-import { backupQuery } from './queries/backup';
 
 let app, helperId;
 const month = '2026-06';

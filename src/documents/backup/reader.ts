@@ -60,7 +60,10 @@ function envelopeOf(text: string) {
   return error ? refuse(problemOf(error)) : data;
 }
 
-/** `readBackup` in short steps, yielding the fraction done, so that a screen can draw between. */
+/**
+ * Gives a file's records, or the first thing wrong with it, and never consults the clock. It yields
+ * the fraction done after each short step, so that a screen can draw between.
+ */
 export function* readingSteps(text: string): Generator<number, Reading> {
   const file = envelopeOf(text);
   if ('problem' in file) return file;
@@ -83,13 +86,4 @@ export function* readingSteps(text: string): Generator<number, Reading> {
   }
   const problem = firstProblemIn(backup);
   return problem ? located(problem, file) : { backup, summary: summaryOf(backup) };
-}
-
-/** A file's records, or the first thing wrong with it. It never consults the clock. */
-export function readBackup(text: string): Reading {
-  const steps = readingSteps(text);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
 }

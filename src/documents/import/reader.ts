@@ -1,4 +1,4 @@
-// Reads a spreadsheet's attendance. What it would change in the ledger is for import-plan.ts.
+// Reads a spreadsheet's attendance. What it would change in the ledger is for plan.ts.
 import { weekdayOf } from '../../domain/calendar';
 import type { Words } from '../../i18n/words';
 import { entriesOf, type Entry, type Skip } from './cells';

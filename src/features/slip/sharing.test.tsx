@@ -4,16 +4,6 @@ import { renderApp } from '@test/render-app';
 import { sharingControl } from '@test/stand-ins/packages/expo-sharing';
 import { viewShotControl } from '@test/stand-ins/packages/react-native-view-shot';
 
-// The "PDF" is the page that it would be printed from.
-jest.mock('expo-print', () => ({
-  async printToFileAsync({ html }) {
-    const { File, Paths } = jest.requireActual('expo-file-system');
-    const file = new File(Paths.cache, 'printed.pdf');
-    await file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
-  },
-}));
-
 async function paidForJune(home) {
   const id = await home.hire({ language: 'mr' });
   await settleOn(home, '2026-07-03', id, '2026-06');

@@ -15,7 +15,7 @@ type Restoring = Backup & {
   onProgress?: (fraction: number) => void;
 };
 
-/** Replaces every record with those of a backup that `readBackup` has accepted. */
+/** Replaces every record with those of a backup that `readingSteps` has accepted. */
 export const restore: Command<Restoring> = async (context, { savedAt, onProgress, ...backup }) => {
   const { db } = context;
   const oldMarks = await db.$count(tables.attendance);

@@ -1,8 +1,8 @@
 import { Refusal } from '../../domain/refusal';
+import type { Db } from '../../storage/connection';
 import { rowsById, TABLE_NAMES } from '../../storage/rows';
 import { changed, changesTo, type Change } from '../change';
 import type { Command } from '../command';
-import type { Db } from '../../storage/connection';
 
 const sortedKeys = (_key: string, value: unknown) =>
   value && typeof value === 'object' && !Array.isArray(value)

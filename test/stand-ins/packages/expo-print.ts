@@ -1,5 +1,6 @@
 // Like the real module, it leaves a file with a random name in the cache. The file holds the HTML.
 import { randomUUID } from 'node:crypto';
+import { onWipe } from '../expo-sqlite-native';
 import { File, Paths } from './expo-file-system';
 
 export const printControl = {
@@ -8,7 +9,7 @@ export const printControl = {
   /** An Error to fail with. */
   failure: null,
 };
-afterEach(() => void Object.assign(printControl, { printed: [], failure: null }));
+onWipe(() => Object.assign(printControl, { printed: [], failure: null }));
 
 export async function printToFileAsync(options) {
   if (printControl.failure) throw printControl.failure;

@@ -1,4 +1,6 @@
 // Draws nothing: every capture is the same one-pixel PNG, in the forms that the native code gives.
+import { onWipe } from '../expo-sqlite-native';
+
 const PIXEL =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8/5+hHgAHggJ/PchI7wAAAABJRU5ErkJggg==';
 
@@ -8,7 +10,7 @@ export const viewShotControl = {
   /** Makes the next capture fail with this message. */
   failure: null,
 };
-afterEach(() => Object.assign(viewShotControl, { captured: [], failure: null }));
+onWipe(() => Object.assign(viewShotControl, { captured: [], failure: null }));
 
 export async function captureRef(view, { format = 'png', result = 'tmpfile' } = {}) {
   const { failure } = viewShotControl;
