@@ -27,7 +27,7 @@ export const backup: Pick<Catalogue, 'backup'> = {
     pick: 'फ़ाइल से रीस्टोर करें',
     firstRun: 'बैकअप से रीस्टोर करें',
     restore: 'रीस्टोर',
-    madeAt: '{{when}} को सेव हुआ',
+    madeAt: 'सेव हुआ: {{when}}',
     steps: {
       saving: 'बैकअप बन रहा है…',
       checking: 'फ़ाइल जाँची जा रही है…',

@@ -32,7 +32,7 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
     markedPresent_other: '{{count}} शिफ़्टों में हाज़िरी लगाई',
     unmarkedEarlier_one: 'पिछली {{count}} शिफ़्ट की हाज़िरी बाकी',
     unmarkedEarlier_other: 'पिछली {{count}} शिफ़्टों की हाज़िरी बाकी',
-    catchUp: 'पूरी करें',
+    catchUp: 'हाज़िरी भरें',
     awayAsPlanned: 'क्या {{name}} की छुट्टी वैसी ही रही जैसी तय थी?',
     confirm: 'हाँ, पक्का',
     plansConfirmed_one: 'तय की हुई {{count}} शिफ़्ट दर्ज हुई',

@@ -9,8 +9,8 @@ export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
     later: 'पक्का होने पर फ़र्क़',
     replaces: 'बदलने वाली हाज़िरी: {{total}}',
     saved: 'बदली गई शिफ़्टें: {{total}}',
-    split: 'शिफ़्टें: {{paid}} तनख़्वाह वाली छुट्टी, {{unpaid}} कटौती',
-    examples: 'कई दिन की या आगे की छुट्टी',
+    split: 'शिफ़्टें: {{paid}} तनख़्वाह वाली छुट्टी, {{unpaid}} ग़ैरहाज़िर',
+    examples: 'गाँव जाना हो, या आगे की छुट्टी',
   },
   swap: {
     worksOn: 'इस छुट्टी के दिन काम',

@@ -61,8 +61,8 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
       confirm: 'हाँ, सेव करें',
     },
     sameAmountTwice: {
-      title: '{{amount}} फिर से लिखें?',
-      message: '{{date}} को इतनी ही रकम पहले से लिखी है।',
+      title: '{{amount}} फिर से दर्ज करें?',
+      message: '{{date}} को इतनी ही रकम पहले से दर्ज है।',
       confirm: 'हाँ, सेव करें',
     },
     overpays: {

@@ -28,14 +28,14 @@ export const salary: Pick<Catalogue, 'salary' | 'calendar'> = {
     upcoming: '({{total}} अभी आनी हैं)',
     offSchedule: '{{total}} तय समय से बाहर',
     earlier: 'पहले {{amount}} पर पक्का हुआ था',
-    recordPayment: 'भुगतान लिखें',
+    recordPayment: 'भुगतान दर्ज करें',
     settle: '{{month}} का हिसाब करें',
     finalise: 'पक्का करें',
     finalised: '{{month}} पक्का हुआ',
     reopen: 'फिर खोलें',
   },
   calendar: {
-    payable: 'हाज़िरी के हिसाब से {{month}} का',
+    payable: '{{month}} का कुल, हाज़िरी के मुताबिक़',
     seeWhy: 'हिसाब देखें',
   },
 };

@@ -5,7 +5,7 @@ export const slip: Pick<Catalogue, 'slip'> = {
     title: 'पर्ची',
     language: 'पर्ची की भाषा',
     languageIs: 'पर्ची की भाषा: {{language}}',
-    sameAsApp: 'ऐप वाली',
+    sameAsApp: 'ऐप के मुताबिक़',
     share: 'भेजें',
     notShared: 'पर्ची भेजी नहीं गई। फिर कोशिश करें। ({{cause}})',
     empty: '{{month}} की कोई पर्ची नहीं',

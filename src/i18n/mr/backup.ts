@@ -27,7 +27,7 @@ export const backup: Pick<Catalogue, 'backup'> = {
     pick: 'फाइलमधून रिस्टोअर करा',
     firstRun: 'बॅकअपमधून रिस्टोअर करा',
     restore: 'रिस्टोअर',
-    madeAt: '{{when}} रोजी सेव्ह केलेला',
+    madeAt: 'सेव्ह केला: {{when}}',
     steps: {
       saving: 'बॅकअप तयार होत आहे…',
       checking: 'फाइल तपासत आहे…',
@@ -40,8 +40,8 @@ export const backup: Pick<Catalogue, 'backup'> = {
     helpers_other: '{{count}} मदतनीस',
     range: '{{from}} ते {{to}} पर्यंतच्या नोंदी',
     newer: 'इथे नवीन आहे, बॅकअपमध्ये नाही',
-    warning: 'इथला सर्व डेटा बदलला जाईल. आधी त्याची प्रत ठेवली जाईल, म्हणजे तो परत आणता येईल.',
-    replace: 'सर्व डेटा बदला',
+    warning: 'इथला सगळा डेटा बदलला जाईल. आधी त्याची प्रत ठेवली जाईल, म्हणजे तो परत आणता येईल.',
+    replace: 'सगळा डेटा बदला',
     keep: 'माझा डेटा राहू द्या',
     noCopy: {
       title: 'प्रत करता आली नाही',

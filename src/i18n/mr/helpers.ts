@@ -17,7 +17,7 @@ export const helpers: Pick<Catalogue, 'helper'> = {
     weekdays: 'कामाचे दिवस',
     shifts: 'खेपा',
     both: 'दोन्ही',
-    payFor: '{{month}} चा पगार',
+    payFor: '{{month}}चा पगार',
     leaveDays: 'दर महिन्याच्या पगारी रजा',
     basis: 'दिवसाचा हिशोब',
     bases: {
@@ -25,7 +25,7 @@ export const helpers: Pick<Catalogue, 'helper'> = {
       CALENDAR: 'महिन्याच्या दिवसांनुसार',
       FIXED_30: '30 दिवसांनुसार',
     },
-    dayCosts: '{{month}} मध्ये एका खाड्याचे {{amount}} कापले जातील.',
+    dayCosts: '{{month}}मध्ये एका खाड्याचे {{amount}} कापले जातील.',
     changeTerms: 'पगार किंवा वेळापत्रक बदला',
     effectiveFrom: 'कधीपासून लागू',
     salaryHistory: 'पगारातले बदल',

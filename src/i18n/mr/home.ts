@@ -32,7 +32,7 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
     markedPresent_other: '{{count}} खेपांची हजेरी लावली',
     unmarkedEarlier_one: 'मागच्या {{count}} खेपेची नोंद बाकी',
     unmarkedEarlier_other: 'मागच्या {{count}} खेपांची नोंद बाकी',
-    catchUp: 'पूर्ण करा',
+    catchUp: 'हजेरी भरा',
     awayAsPlanned: '{{name}} ची सुट्टी ठरल्याप्रमाणे झाली?',
     confirm: 'हो, नक्की',
     plansConfirmed_one: 'ठरवलेली {{count}} खेप नोंदवली',

@@ -62,8 +62,8 @@ export const importing: Pick<Catalogue, 'importing'> = {
     counts: {
       added: 'नवीन खेपा',
       changed: 'बदलणाऱ्या खेपा',
-      unchanged: 'आधीच तशाच खेपा',
-      skipped: 'काही वगळलेल्या ओळी',
+      unchanged: 'न बदलणाऱ्या खेपा',
+      skipped: 'ज्या ओळींतले काही वगळले',
     },
   },
 };

@@ -10,7 +10,7 @@ export const planning: Pick<Catalogue, 'range' | 'swap' | 'catchUp'> = {
     replaces: 'बदलणाऱ्या नोंदी: {{total}}',
     saved: 'बदललेल्या खेपा: {{total}}',
     split: 'खेपा: {{paid}} पगारी रजा, {{unpaid}} खाडा',
-    examples: 'बऱ्याच दिवसांची किंवा पुढची सुट्टी',
+    examples: 'गावी जाणे किंवा पुढची सुट्टी',
   },
   swap: {
     worksOn: 'या सुट्टीच्या दिवशी काम',

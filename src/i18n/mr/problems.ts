@@ -41,10 +41,10 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     noNextMonth: 'पुढच्या महिन्याआधीच काम संपते. हे उचल म्हणून ठेवा.',
     futureDate: '{{date}} अजून यायचा आहे. आजचा किंवा आधीचा दिवस निवडा.',
     notEmployed: '{{date}} कामाच्या तारखांबाहेर आहे.',
-    monthFinalised: '{{month}} चा हिशोब पक्का झाला आहे. हा बदल करण्यासाठी तो पगार टॅबमधून पुन्हा उघडा.',
+    monthFinalised: '{{month}}चा हिशोब पक्का झाला आहे. हा बदल करण्यासाठी तो पगार टॅबमधून पुन्हा उघडा.',
     monthNotOver: '{{month}} संपल्यावरच पक्का करता येईल.',
     monthNotStarted: '{{month}} अजून सुरू झालेला नाही.',
-    notOverpaid: '{{month}} मध्ये जास्त दिलेले नाहीत.',
+    notOverpaid: '{{month}}मध्ये जास्त दिलेले नाहीत.',
     overAllocated: 'या उचलीतले फक्त {{left}} बाकी आहेत.',
     recoveryTooLarge: 'या महिन्यातून जास्तीत जास्त {{most}} कापता येतील.',
     advanceInUse: 'या उचलीचा काही भाग फिटला आहे: {{uses}}. आधी तो तिच्या तपशिलातून काढा.',
@@ -67,7 +67,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     },
     overpays: {
       title: 'देण्यापेक्षा जास्त कापायचे?',
-      message: '{{month}} मध्ये {{amount}} जास्त दिलेले दिसतील.',
+      message: '{{month}}मध्ये {{amount}} जास्त दिलेले दिसतील.',
       confirm: 'हो, कापा',
     },
     unmarkedShifts: {

@@ -29,13 +29,13 @@ export const salary: Pick<Catalogue, 'salary' | 'calendar'> = {
     offSchedule: '{{total}} वेळापत्रकाबाहेर',
     earlier: 'आधी {{amount}} वर पक्का झाला होता',
     recordPayment: 'दिलेले पैसे नोंदवा',
-    settle: '{{month}} चा हिशोब करा',
+    settle: '{{month}}चा हिशोब करा',
     finalise: 'पक्का करा',
     finalised: '{{month}} पक्का झाला',
     reopen: 'पुन्हा उघडा',
   },
   calendar: {
-    payable: 'हजेरीनुसार {{month}} चे देणे',
+    payable: 'हजेरीनुसार {{month}}चे देणे',
     seeWhy: 'हिशोब पाहा',
   },
 };

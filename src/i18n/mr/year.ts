@@ -37,7 +37,7 @@ export const year: Pick<Catalogue, 'year'> = {
       for: 'कशासाठी',
       method: 'कसे दिले',
       amount: 'रक्कम',
-      salaryFor: '{{month}} चा पगार',
+      salaryFor: '{{month}}चा पगार',
       total: 'एकूण',
       repaid: 'उचलीपैकी {{date}} रोजी रोख परत केले: {{amount}}',
       month: 'महिना',
