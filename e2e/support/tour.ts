@@ -107,8 +107,8 @@ export function tourOf(page, w, look) {
       await tap(page, w.copies.title);
       await see('settings', text(w.copies.none).or(text(w.copies.reasons.daily)));
       await tap(page, w.common.back);
-      await id('shift-nanny-AM').click();
       await expect(button(page, w.home.catchUp)).toBeVisible();
+      await id('shift-nanny-AM').click();
       await see('home', id('toast'));
       await peek('today’s sheet', w.home.moreFor.replace('{{name}}', 'Cook'));
       await tap(page, w.home.catchUp);

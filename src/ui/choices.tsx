@@ -1,10 +1,17 @@
+import type { ReactNode } from 'react';
 import { Field, type FieldProps } from './field';
 import { layout, Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { RADIUS, SPACE, TARGET, themedStyles } from './theme';
 
-type Option<Value> = { value: Value; label: string; spokenLabel?: string };
+type Option<Value> = {
+  value: Value;
+  label: string;
+  spokenLabel?: string;
+  /** Drawn before the label. */
+  mark?: ReactNode;
+};
 
 type ChipProps = Omit<Option<unknown>, 'value'> & {
   role: 'radio' | 'checkbox';
@@ -12,7 +19,7 @@ type ChipProps = Omit<Option<unknown>, 'value'> & {
   onPress: () => void;
 };
 
-export function Chip({ label, spokenLabel, role, checked, onPress }: ChipProps) {
+export function Chip({ label, spokenLabel, mark, role, checked, onPress }: ChipProps) {
   const styles = useStyles();
   return (
     <Tappable
@@ -22,7 +29,8 @@ export function Chip({ label, spokenLabel, role, checked, onPress }: ChipProps) 
       onPress={onPress}
       style={[styles.chip, checked && styles.checked]}
     >
-      <Text variant={checked ? 'label' : 'body'} style={layout.centredText}>
+      {mark}
+      <Text variant={checked ? 'label' : 'body'} style={[layout.shrink, layout.centredText]}>
         {label}
       </Text>
     </Tappable>
@@ -88,6 +96,9 @@ export function MultiChoice<Value>({
 
 const useStyles = themedStyles((colors) => ({
   chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     minWidth: TARGET,
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,

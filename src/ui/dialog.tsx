@@ -3,7 +3,7 @@ import { useWords } from '@/i18n/use-words';
 import { Button } from './button';
 import { Row } from './layout';
 import { ModalWindow } from './modal-window';
-import { Heading, Text } from './text';
+import { Heading, Pinned, Text } from './text';
 import { RADIUS, SPACE, themedStyles } from './theme';
 
 export type DialogText = {
@@ -22,22 +22,26 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, destructive,
   return (
     <ModalWindow title={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Heading>{title}</Heading>
-          <Text>{message}</Text>
-          <Row wrap style={styles.buttons}>
-            <Button
-              kind="text"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => answer(false)}
-            />
-            <Button
-              kind={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => answer(true)}
-            />
-          </Row>
-        </ScrollView>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Heading>{title}</Heading>
+            <Text>{message}</Text>
+          </ScrollView>
+          <Pinned>
+            <Row wrap style={styles.buttons}>
+              <Button
+                kind="text"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => answer(false)}
+              />
+              <Button
+                kind={destructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={() => answer(true)}
+              />
+            </Row>
+          </Pinned>
+        </View>
       </View>
     </ModalWindow>
   );
@@ -52,12 +56,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 400,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  content: { padding: 20, gap: SPACE.sm },
-  buttons: { justifyContent: 'flex-end', marginTop: SPACE.sm },
+  content: { padding: 20, paddingBottom: SPACE.sm, gap: SPACE.sm },
+  buttons: { justifyContent: 'flex-end', padding: 20, paddingTop: SPACE.sm },
 }));

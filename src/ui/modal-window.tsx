@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Keyboard, Modal, type ModalProps } from 'react-native';
+import { MostScaleContext } from './text';
 
 type Props = Pick<ModalProps, 'animationType' | 'children'> & {
   title: string;
@@ -11,7 +12,7 @@ type Props = Pick<ModalProps, 'animationType' | 'children'> & {
  * The window of a sheet or a dialog. It takes no typing: Android may tell it nothing of the
  * keyboard, so anything with a text field is a screen.
  */
-export function ModalWindow({ title, onClose, ...props }: Props) {
+export function ModalWindow({ title, onClose, children, ...props }: Props) {
   // On iOS a keyboard left open by the screen beneath would cover this window's buttons.
   useEffect(() => Keyboard.dismiss(), []);
   return (
@@ -22,6 +23,9 @@ export function ModalWindow({ title, onClose, ...props }: Props) {
       aria-label={title}
       onRequestClose={onClose}
       {...props}
-    />
+    >
+      {/* A window opened from a pinned bar isn't pinned itself. */}
+      <MostScaleContext value={undefined}>{children}</MostScaleContext>
+    </Modal>
   );
 }

@@ -8,7 +8,7 @@ import { useWords } from '@/i18n/use-words';
 import { IconButton } from './button';
 import { Column, layout, Row } from './layout';
 import { OverlayHost } from './overlays';
-import { Text } from './text';
+import { Pinned, Text } from './text';
 import { COLUMN_WIDTH, SPACE, themedStyles } from './theme';
 
 /** A screen opened by a reload or a notification has nothing behind it, and leaves to Home. */
@@ -50,27 +50,30 @@ export function Screen({ leave = 'back', scrolls = true, ...props }: ScreenProps
           { paddingTop: insets.top, paddingBottom: props.tabBar ? 0 : insets.bottom },
         ]}
       >
-        <Row gap="xs" style={[styles.header, leave === 'none' && styles.headerWithoutBack]}>
-          {leave !== 'none' && (
-            <IconButton
-              icon={leave === 'close' ? X : ArrowLeft}
-              label={t(`common.${leave}`)}
-              onPress={goBack}
-            />
-          )}
-          <Column style={layout.grow}>
-            <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-              {props.title}
-            </Text>
-            {props.subtitle !== undefined && (
-              <Text variant="caption" tone="muted">
-                {props.subtitle}
-              </Text>
+        <Pinned>
+          {' '}
+          <Row gap="xs" style={[styles.header, leave === 'none' && styles.headerWithoutBack]}>
+            {leave !== 'none' && (
+              <IconButton
+                icon={leave === 'close' ? X : ArrowLeft}
+                label={t(`common.${leave}`)}
+                onPress={goBack}
+              />
             )}
-          </Column>
-          {props.actions}
-        </Row>
-        {props.toolbar}
+            <Column style={[layout.grow, !props.actions && styles.titlesAlone]}>
+              <Text variant="title" role="heading" numberOfLines={2}>
+                {props.title}
+              </Text>
+              {props.subtitle !== undefined && (
+                <Text variant="caption" tone="muted" numberOfLines={3}>
+                  {props.subtitle}
+                </Text>
+              )}
+            </Column>
+            {props.actions}
+          </Row>
+          {props.toolbar}
+        </Pinned>
         <View style={layout.fill}>
           {scrolls ? <ScreenScroll>{props.children}</ScreenScroll> : props.children}
           <View style={styles.overlay}>
@@ -78,7 +81,11 @@ export function Screen({ leave = 'back', scrolls = true, ...props }: ScreenProps
             {focused && <OverlayHost />}
           </View>
         </View>
-        {props.footer && <View style={styles.footer}>{props.footer}</View>}
+        {props.footer && (
+          <View style={styles.footer}>
+            <Pinned>{props.footer}</Pinned>
+          </View>
+        )}
         {props.tabBar}
       </View>
     </KeyboardAvoidingView>
@@ -102,6 +109,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
   header: { minHeight: 56, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  titlesAlone: { paddingRight: SPACE.sm },
   headerWithoutBack: { paddingLeft: SPACE.lg, paddingTop: SPACE.sm },
   // The room at the end lets the last row scroll clear of a toast or a floating button.
   content: { paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: 80, gap: SPACE.md },

@@ -7,7 +7,7 @@ import { IconButton } from './button';
 import { Column, layout, Row } from './layout';
 import { ModalWindow } from './modal-window';
 import { OverlayHost } from './overlays';
-import { Heading, Text } from './text';
+import { Heading, Pinned, Text } from './text';
 import { COLUMN_WIDTH, SPACE, themedStyles } from './theme';
 
 type Props = {
@@ -40,18 +40,24 @@ export function Sheet({ title, subtitle, onClose, footer, children }: Props) {
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.header}>
             <Column style={layout.grow}>
-              <Heading>{title}</Heading>
-              {subtitle !== undefined && (
-                <Text variant="caption" tone="muted">
-                  {subtitle}
-                </Text>
-              )}
+              <Pinned>
+                <Heading>{title}</Heading>
+                {subtitle !== undefined && (
+                  <Text variant="caption" tone="muted">
+                    {subtitle}
+                  </Text>
+                )}
+              </Pinned>
             </Column>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           <OverlayHost failuresOnly />
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && (
+            <View style={styles.content}>
+              <Pinned>{footer}</Pinned>
+            </View>
+          )}
         </View>
       </View>
     </ModalWindow>
@@ -73,7 +79,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: 24,
     backgroundColor: colors.surface,
   },
-  header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingTop: SPACE.sm },
+  header: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingTop: SPACE.md },
   content: {
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.xs,

@@ -15,13 +15,17 @@ export function TextField({ label, error, hint, large, ...input }: TextFieldProp
         {...{ 'aria-invalid': error !== undefined }}
         autoComplete="off"
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={large ? 1.5 : undefined}
         {...input}
         style={[
           boxes.box,
           error !== undefined && boxes.invalid,
           large ? styles.large : styles.normal,
           input.multiline && styles.multiline,
-          { color: colors.text },
+          {
+            color: colors.text,
+            outlineColor: colors.primary,
+          },
         ]}
       />
     </Field>

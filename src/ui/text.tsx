@@ -1,3 +1,4 @@
+import { createContext, use, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { themedStyles } from './theme';
 
@@ -13,6 +14,13 @@ const variants = StyleSheet.create({
 
 /** Text that is large already grows less with the phone's setting, so a sum stays on one line. */
 const MOST_SCALE: Partial<Record<keyof typeof variants, number>> = { display: 1.2, title: 1.5 };
+
+export const MostScaleContext = createContext<number | undefined>(undefined);
+
+/** Round what doesn't scroll. Text in it grows less, or it would leave no room for what does. */
+export const Pinned = ({ children }: { children: ReactNode }) => (
+  <MostScaleContext value={1.4}>{children}</MostScaleContext>
+);
 
 const useTones = themedStyles((colors) => ({
   normal: { color: colors.text },
@@ -43,9 +51,10 @@ export function Text({
   ...props
 }: Props) {
   const tones = useTones();
+  const mostScale = use(MostScaleContext) ?? MOST_SCALE[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      maxFontSizeMultiplier={mostScale}
       {...(language && spokenIn(language))}
       {...props}
       style={[variants[variant], tones[tone], color !== undefined && { color }, style]}

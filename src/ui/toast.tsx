@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useWords } from '@/i18n/use-words';
 import { Tappable } from './tappable';
-import { Text } from './text';
+import { Pinned, Text } from './text';
 import { RADIUS, SPACE, TARGET, themedStyles, useColors } from './theme';
 
 export type ToastContent = {
@@ -33,24 +33,26 @@ export function Toast({
   return (
     <View aria-live="polite" style={styles.region}>
       {content && (
-        <View testID="toast" style={[styles.toast, content.failure && styles.failure]}>
-          <Text color={content.failure ? red.ink : colors.onInverse} style={styles.message}>
-            {content.message}
-          </Text>
-          {actionLabel !== undefined && (
-            <Tappable
-              style={styles.action}
-              onPress={() => {
-                onDismiss();
-                content.action?.onPress();
-              }}
-            >
-              <Text variant="label" color={content.failure ? red.ink : colors.inverseAction}>
-                {actionLabel}
-              </Text>
-            </Tappable>
-          )}
-        </View>
+        <Pinned>
+          <View testID="toast" style={[styles.toast, content.failure && styles.failure]}>
+            <Text color={content.failure ? red.ink : colors.onInverse} style={styles.message}>
+              {content.message}
+            </Text>
+            {actionLabel !== undefined && (
+              <Tappable
+                style={styles.action}
+                onPress={() => {
+                  onDismiss();
+                  content.action?.onPress();
+                }}
+              >
+                <Text variant="label" color={content.failure ? red.ink : colors.inverseAction}>
+                  {actionLabel}
+                </Text>
+              </Tappable>
+            )}
+          </View>
+        </Pinned>
       )}
     </View>
   );

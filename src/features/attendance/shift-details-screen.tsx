@@ -6,7 +6,6 @@ import { choreText } from '@/documents/table';
 import { isDay, monthOf } from '@/domain/calendar';
 import { shiftEntry } from '@/domain/entries';
 import { blankOr, shortText } from '@/domain/fields';
-import { GLYPHS } from '@/domain/glyphs';
 import { withLatinDigits } from '@/domain/money';
 import type { Helper } from '@/domain/records';
 import { dayIn, type Slot } from '@/domain/statement';
@@ -21,6 +20,7 @@ import { TimeField } from '@/ui/time-picker';
 import { useToday } from '@/ui/today';
 import { FormChoice, FormText, useField } from '../shared/form-fields';
 import { FormScreen } from '../shared/form-screen';
+import { StatusMark } from '../shared/status-mark';
 import { useCommand } from '../shared/use-command';
 import { useLedgerQuery } from '../shared/use-ledger';
 
@@ -75,10 +75,11 @@ function ShiftForm({ helper, slot }: { helper: Helper; slot: Slot }) {
         control={control}
         name="status"
         label={t('marking.status')}
-        options={STATUSES.map((value) => {
-          const spokenLabel = t(`status.${value}`);
-          return { value, label: `${GLYPHS[value]} ${spokenLabel}`.trim(), spokenLabel };
-        })}
+        options={STATUSES.map((value) => ({
+          value,
+          label: t(`status.${value}`),
+          mark: <StatusMark small state={value} />,
+        }))}
       />
       <TimeField
         {...arrival}

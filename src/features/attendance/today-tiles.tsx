@@ -9,7 +9,7 @@ import { useWords } from '@/i18n/use-words';
 import { layout, Row, useRoomForText } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { RADIUS, SPACE, themedStyles, useColors } from '@/ui/theme';
+import { RADIUS, themedStyles, useColors } from '@/ui/theme';
 import { STATE_TINTS, stateText } from '../shared/status-mark';
 import { useMarking } from './use-marking';
 
@@ -102,7 +102,8 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderRadius: RADIUS.control,
     paddingHorizontal: 10,
-    paddingVertical: SPACE.xs,
+    paddingVertical: 6,
+    justifyContent: 'flex-start',
   },
   stated: { rowGap: 0 },
   unmarked: { borderColor: colors.outline, backgroundColor: colors.surface },

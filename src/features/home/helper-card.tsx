@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   card: { paddingTop: 0 },
   top: { rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1, paddingTop: SPACE.sm },
-  balance: { flexShrink: 1, minWidth: TARGET, alignItems: 'flex-end' },
+  balance: { flexShrink: 1, minWidth: TARGET, alignItems: 'flex-end', paddingTop: SPACE.sm },
   tiles: { columnGap: 0, marginRight: -SPACE.md },
 });

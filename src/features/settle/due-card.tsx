@@ -1,9 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { sumOf } from '@/domain/lists';
 import { rupees, rupeesExact } from '@/domain/money';
 import type { Settlement, SettlementChoices } from '@/domain/settlement';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
-import { Card, Column, Divider, layout, Row } from '@/ui/layout';
+import { Card, Column, Divider, Row } from '@/ui/layout';
 import { FigureRow } from '@/ui/rows';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
@@ -38,8 +39,8 @@ function Instalment({ plan, recover }: InstalmentProps) {
   return (
     <Column>
       <FigureRow label={label} value={rupeesExact(-plan.recovered)} />
-      <Row gap="xs" style={{ marginVertical: -10 }}>
-        <Text variant="caption" tone="muted" style={layout.shrink}>
+      <Row gap="xs" style={styles.note}>
+        <Text variant="caption" tone="muted" style={styles.noteText}>
           {leftAfter}
         </Text>
         <Button
@@ -90,3 +91,9 @@ export function DueCard({ plan, recover, choices, onChoose }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's target is taller than the note, and reaches into the space round it.
+  note: { marginVertical: -10 },
+  noteText: { flexShrink: 1, paddingVertical: 10 },
+});

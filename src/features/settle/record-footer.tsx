@@ -11,7 +11,7 @@ export function RecordFooter({
   return (
     <>
       {note !== undefined && (
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={layout.centredText}>
+        <Text variant="caption" tone="muted" style={layout.centredText}>
           {note}
         </Text>
       )}

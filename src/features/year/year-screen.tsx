@@ -2,7 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Year } from '@/documents/year';
 import { isMonth, yearOf } from '@/domain/calendar';
 import { useWords } from '@/i18n/use-words';
@@ -12,7 +13,7 @@ import { Chip } from '@/ui/choices';
 import { Row } from '@/ui/layout';
 import { EmptyState } from '@/ui/notices';
 import { Screen, ScreenScroll } from '@/ui/screen';
-import { SPACE } from '@/ui/theme';
+import { SPACE, TARGET } from '@/ui/theme';
 import { useToday } from '@/ui/today';
 import { useLedgerQuery } from '../shared/use-ledger';
 import { PdfButton } from './pdf-button';
@@ -31,17 +32,27 @@ function useYearParams() {
 
 function WhoseYear({ household, helperId }: Pick<Year, 'household'> & { helperId?: string }) {
   const { t } = useWords();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  // A helper's year can be opened from elsewhere, with her chip past the edge of the screen.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - TARGET), animated: false });
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.switch}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.switch}
+    >
       <Row role="radiogroup" aria-label={t('year.whose')} style={styles.chips}>
         {[{ id: undefined, name: t('year.household') }, ...household].map(({ id, name }) => (
-          <Chip
-            key={id ?? ''}
-            role="radio"
-            label={name}
-            checked={id === helperId}
-            onPress={() => router.setParams({ helper: id })}
-          />
+          <View key={id ?? ''} onLayout={id === helperId ? reveal : undefined}>
+            <Chip
+              role="radio"
+              label={name}
+              checked={id === helperId}
+              onPress={() => router.setParams({ helper: id })}
+            />
+          </View>
         ))}
       </Row>
     </ScrollView>
