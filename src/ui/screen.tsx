@@ -51,7 +51,6 @@ export function Screen({ leave = 'back', scrolls = true, ...props }: ScreenProps
         ]}
       >
         <Pinned>
-          {' '}
           <Row gap="xs" style={[styles.header, leave === 'none' && styles.headerWithoutBack]}>
             {leave !== 'none' && (
               <IconButton
