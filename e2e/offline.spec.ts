@@ -112,6 +112,7 @@ test('a new release waits for a form, then takes over with the records intact', 
   await expect(amount(page, 'balance')).toHaveText('₹2,000.00');
   await expect(page.locator('body')).not.toHaveAttribute('data-release');
 
+  await expect(page).toHaveURL(/\/salary/);
   await page.reload();
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
   await expect(amount(page, 'balance')).toHaveText('₹2,000.00');

@@ -50,7 +50,8 @@ test('an export imports as no change, and a typed sheet is previewed, saved and 
 }) => {
   await openRestored(page, `/reports?helper=${COOK}&month=2026-06`);
   const exported = await (await exportCsv(page)).path();
-  await tap(page, /^Import attendance/);
+  // Scrolled to the very spot of the last click, a click here would be a double click.
+  await button(page, /^Import attendance/).press('Enter');
   await pickSheet(page, exported);
   await expect(page.getByText('This file changes nothing')).toBeVisible();
   await expect(page.getByTestId('import-unchanged')).toHaveText('10');

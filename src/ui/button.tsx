@@ -33,6 +33,7 @@ export function Button({ label, kind = 'primary', icon, style, ...props }: Props
 
 type IconButtonProps = Pick<Props, 'label' | 'onPress' | 'disabled' | 'testID'> & {
   icon: IconShape;
+  repeatable?: boolean;
 };
 
 export function IconButton({ icon, label, ...props }: IconButtonProps) {

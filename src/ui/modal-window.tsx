@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard, Modal, type ModalProps } from 'react-native';
 import { MostScaleContext } from './text';
+import { useBackGesture } from './use-back-gesture';
 
 type Props = Pick<ModalProps, 'animationType' | 'children'> & {
   title: string;
@@ -15,6 +16,7 @@ type Props = Pick<ModalProps, 'animationType' | 'children'> & {
 export function ModalWindow({ title, onClose, children, ...props }: Props) {
   // On iOS a keyboard left open by the screen beneath would cover this window's buttons.
   useEffect(() => Keyboard.dismiss(), []);
+  useBackGesture(onClose);
   return (
     <Modal
       transparent

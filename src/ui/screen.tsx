@@ -56,6 +56,7 @@ export function Screen({ leave = 'back', scrolls = true, ...props }: ScreenProps
               <IconButton
                 icon={leave === 'close' ? X : ArrowLeft}
                 label={t(`common.${leave}`)}
+                repeatable={leave === 'back'}
                 onPress={goBack}
               />
             )}

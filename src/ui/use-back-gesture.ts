@@ -1,0 +1,2 @@
+/** On a phone, a modal window already takes the back button for itself. */
+export function useBackGesture(_onBack: () => void) {}
