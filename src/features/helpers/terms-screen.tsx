@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FormProvider, useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { firstDayOf, later, monthOf } from '@/domain/calendar';
+import { firstDayOf, later, monthOf, type Day } from '@/domain/calendar';
 import { contractDay, type Contract } from '@/domain/contract';
 import { amountText } from '@/domain/money';
 import { useWords } from '@/i18n/use-words';
@@ -16,27 +17,47 @@ import { useLedgerQuery } from '../shared/use-ledger';
 import { TermsFields } from './terms-fields';
 import { termsForm, termsOf, type TypedTerms } from './terms-form';
 
+function typedTermsOn(contract: Contract, date: Day): Omit<TypedTerms, 'effectiveFrom'> {
+  const { term, schedule } = contractDay(contract, date);
+  return {
+    salary: amountText(term.monthlyAmountPaise),
+    weekdays: schedule.weekdays,
+    shifts: schedule.morning && schedule.evening ? 'BOTH' : schedule.morning ? 'AM' : 'PM',
+    dayBasis: term.dayBasis,
+    paidLeaveDays: term.paidLeaveDays,
+  };
+}
+
 function TermsForm({ contract }: { contract: Contract }) {
   const { t } = useWords();
   const today = useToday();
   const run = useCommand();
   const { helper } = contract;
   const { term, schedule } = contractDay(contract, today);
+  // No earlier than today's terms, or saving would replace ones that have already ended.
+  const effectiveFrom = [term.effectiveFrom, schedule.effectiveFrom].reduce(
+    later,
+    firstDayOf(monthOf(today)),
+  );
   const form = useForm<TypedTerms, unknown, z.output<typeof termsForm>>({
     resolver: zodResolver(termsForm),
-    defaultValues: {
-      // No earlier than the terms that fill the form, or saving would back-date them unasked.
-      effectiveFrom: [term.effectiveFrom, schedule.effectiveFrom].reduce(
-        later,
-        firstDayOf(monthOf(today)),
-      ),
-      salary: amountText(term.monthlyAmountPaise),
-      weekdays: schedule.weekdays,
-      shifts: schedule.morning && schedule.evening ? 'BOTH' : schedule.morning ? 'AM' : 'PM',
-      dayBasis: term.dayBasis,
-      paidLeaveDays: term.paidLeaveDays,
-    },
+    defaultValues: { ...typedTermsOn(contract, today), effectiveFrom },
   });
+  // What the user hasn't changed follows the date, or a back-dated day off would bring along a
+  // later raise.
+  const date = useWatch({ control: form.control, name: 'effectiveFrom' });
+  const filledFor = useRef(date);
+  const refill = useEffectEvent(() => {
+    const [before, after] = [
+      typedTermsOn(contract, filledFor.current),
+      typedTermsOn(contract, date),
+    ];
+    for (const name of Object.keys(after) as (keyof typeof after)[]) {
+      if (String(form.getValues(name)) === String(before[name])) form.setValue(name, after[name]);
+    }
+    filledFor.current = date;
+  });
+  useEffect(() => refill(), [date]);
   return (
     <FormProvider {...form}>
       <FormScreen
