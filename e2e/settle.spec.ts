@@ -23,7 +23,7 @@ test('settling last month takes the instalment, pays and locks it', async ({ pag
   await choose(page, 'Instalments');
   await type(page, 'Each month', '1000');
   await tap(page, 'Save');
-  await tap(page, 'Catch up');
+  await tap(page, /^Catch up/);
   await tap(page, 'The rest came');
   await expect(page.getByTestId('toast')).toContainText('48 shifts marked present');
   await page.clock.fastForward(3 * 24 * 3600_000);

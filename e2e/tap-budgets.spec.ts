@@ -52,7 +52,7 @@ test('a forgotten week of three helpers takes 2 taps, and 2 more for an exceptio
 }) => {
   await openHousehold(page, '2026-06-08T09:00:00', { ids: EVERYONE });
   const plain = await tapsFor(page, async () => {
-    await tap(page, 'Catch up');
+    await tap(page, /^Catch up/);
     await tap(page, 'The rest came');
   });
   expect(plain).toBe(2);
@@ -61,7 +61,7 @@ test('a forgotten week of three helpers takes 2 taps, and 2 more for an exceptio
   await tap(page, 'Undo');
 
   const withException = await tapsFor(page, async () => {
-    await tap(page, 'Catch up');
+    await tap(page, /^Catch up/);
     await tap(page, /^Thursday, 4 June · Cook/);
     await choose(page, 'All day: Absent');
     await expect(toast(page)).toContainText('marked absent');

@@ -36,7 +36,7 @@ try {
     ids: ['cook', 'cleaner'],
     payments: [advanceOf(4000_00, 1000_00)],
   });
-  await tap(page, 'Catch up');
+  await tap(page, /^Catch up/);
   await tap(page, 'The rest came');
   await settle('Cleaner');
   await page.goto('/helpers/cook/calendar?month=2026-06');

@@ -20,6 +20,8 @@ export const YES_TO_ALL = [
   'replaceVersion',
   'overTwiceSalary',
   'sameAmountTwice',
+  'noPayThatMonth',
+  'sameName',
   'overpays',
   'unmarkedShifts',
   'reopen',

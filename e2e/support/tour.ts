@@ -107,11 +107,11 @@ export function tourOf(page, w, look) {
       await tap(page, w.copies.title);
       await see('settings', text(w.copies.none).or(text(w.copies.reasons.daily)));
       await tap(page, w.common.back);
-      await expect(button(page, w.home.catchUp)).toBeVisible();
+      await expect(button(page, starting(w.home.catchUp))).toBeVisible();
       await id('shift-nanny-AM').click();
       await see('home', id('toast'));
-      await peek('today’s sheet', w.home.moreFor.replace('{{name}}', 'Cook'));
-      await tap(page, w.home.catchUp);
+      await peek('today’s sheet', w.home.moreFor.replace(/{{name.*}} ?/, 'Cook ').trim());
+      await tap(page, starting(w.home.catchUp));
       await see('catch up', button(page, w.catchUp.rest));
       await visit('not found', '/nowhere', button(page, w.common.home));
     },

@@ -31,6 +31,9 @@ export const isEmployed = (helper: Helper, date: Day) =>
   (helper.endDate === null || date <= helper.endDate) &&
   !helper.gaps.some((gap) => date >= gap.from && date <= gap.to);
 
+export const worksIn = (helper: Helper, month: Month) =>
+  daysOf(month).some((date) => isEmployed(helper, date));
+
 /** The version in force on a date. The earliest one reaches back to the joining date. */
 export function versionOn<T extends { effectiveFrom: Day }>(versions: readonly T[], date: Day): T {
   let earliest = versions[0];

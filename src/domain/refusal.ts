@@ -22,7 +22,8 @@ export type Question =
   | { code: 'sameAmountTwice'; amount: Paise; date: Day }
   | { code: 'overpays'; amount: Paise; month: Month }
   | { code: 'unmarkedShifts'; count: number; month: Month }
-  | { code: 'reopen'; month: Month };
+  | { code: 'reopen' | 'noPayThatMonth'; month: Month }
+  | { code: 'sameName' };
 
 export class Refusal extends Error {
   constructor(readonly reason: Reason) {

@@ -1,8 +1,8 @@
 import { duesBefore, type Account, type MonthBalance } from './account';
 import { allocatedTo, totalLeft, type Advance } from './advances';
 import type { Book } from './book';
-import { addMonths, daysOf, lastDayOf, monthOf, type Day, type Month } from './calendar';
-import { isEmployed } from './contract';
+import { addMonths, lastDayOf, monthOf, type Day, type Month } from './calendar';
+import { worksIn } from './contract';
 import { coveredByLeave } from './leave';
 import { sumOf } from './lists';
 import { withMarkings, type Marking } from './marking';
@@ -67,7 +67,10 @@ export function unusedLeaveIn(book: Book, month: Month, today: Day) {
 
 /** Whether the next month has any pay for an excess to count toward. */
 export const worksAfter = ({ helper }: Pick<Book, 'helper'>, month: Month) =>
-  daysOf(addMonths(month, 1)).some((date) => isEmployed(helper, date));
+  worksIn(helper, addMonths(month, 1));
+
+/** More than this may be a slip of the finger, which a gift would lock into the month's pay. */
+const LARGEST_ROUND_UP = 100_00;
 
 export type Settlement = ReturnType<typeof settlementOf>;
 
@@ -100,7 +103,8 @@ export function settlementOf(
     ...(worksAfter(book, month) ? ['NEXT_MONTH' as const] : []),
   ];
   // With neither choice open, an excess stays on the month as an overpayment.
-  const excessAs = excessChoices.find((choice) => choice === choices.excessAs) ?? excessChoices[0];
+  const wanted = choices.excessAs ?? (excess <= LARGEST_ROUND_UP ? 'GIFT' : 'NEXT_MONTH');
+  const excessAs = excessChoices.find((choice) => choice === wanted) ?? excessChoices[0];
   const payments = new Map(
     spread(paying, dues, ({ balance }) => balance).map(({ source, paise }) => [
       source.month,

@@ -1,6 +1,7 @@
 import { en } from './en';
 import { hi } from './hi';
 import { mr } from './mr';
+import { loadWords } from './words';
 
 const textsOf = (words, path = ''): [string, string][] =>
   typeof words === 'string'
@@ -9,7 +10,10 @@ const textsOf = (words, path = ''): [string, string][] =>
 
 const placeholdersOf = (catalogue) =>
   Object.fromEntries(
-    textsOf(catalogue).map(([key, text]) => [key, (text.match(/{+[^}]*}*/g) ?? []).sort()]),
+    textsOf(catalogue).map(([key, text]) => [
+      key,
+      (text.replaceAll(', stem}', '}').match(/{+[^}]*}*/g) ?? []).sort(),
+    ]),
   );
 
 describe.each(Object.entries({ hi, mr }))('%s', (_, catalogue) => {
@@ -20,4 +24,10 @@ describe.each(Object.entries({ hi, mr }))('%s', (_, catalogue) => {
   test('numbers are written in the digits 0–9', () => {
     expect(textsOf(catalogue).filter(([, text]) => /[०-९]/.test(text))).toEqual([]);
   });
+});
+
+test('a Marathi suffix joins a Devanagari name, but not a Latin one', async () => {
+  const { t } = await loadWords('mr');
+  expect(t('home.slipFor', { name: 'मावशी' })).toBe('मावशीची पावती');
+  expect(t('home.slipFor', { name: 'Cook' })).toBe('Cook ची पावती');
 });

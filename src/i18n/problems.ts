@@ -40,7 +40,7 @@ export function refusalText(words: Words, reason: Refusal['reason']): string {
 }
 
 export function questionText(words: Words, question: Question) {
-  const values = valuesOf(words, question);
+  const values = valuesOf(words, question as Values);
   return {
     title: words.t(`questions.${question.code}.title`, values),
     message: words.t(`questions.${question.code}.message`, values),

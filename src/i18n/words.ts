@@ -22,6 +22,10 @@ function createWords(language: Language, catalogue: Catalogue) {
     // Text is escaped where it becomes markup, not here.
     interpolation: { escapeValue: false },
   });
+  // A Marathi suffix joins a Devanagari word, and stands apart from a number or a Latin name.
+  i18n.services.formatter?.add('stem', (word: string) =>
+    /[\u0900-\u0963]$/.test(word) ? word : `${word} `,
+  );
   const t = remembering(i18n.getFixedT(language));
   return { language, t, ...dateFormats(t) };
 }

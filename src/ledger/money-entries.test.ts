@@ -1,8 +1,9 @@
 import { household } from '@test/household';
 import { recordsOf } from '@test/invariants';
-import { stopOf } from '@test/ledger';
+import { COOK, stopOf } from '@test/ledger';
 import { allocateAdvance, deleteAdvanceUse, repayAdvance } from './commands/advances';
 import { deleteExtra, saveExtra } from './commands/extras';
+import { addHelper, editProfile } from './commands/helpers';
 import { deletePayment, savePayment } from './commands/payments';
 import { finaliseMonth } from './commands/periods';
 
@@ -43,9 +44,22 @@ test('a likely slip of the finger is asked about, and not saved meanwhile', asyn
   expect((await asks(savePayment, { ...payment, amountPaise: 12000_01 })).code).toBe(
     'overTwiceSalary',
   );
+  expect(await asks(savePayment, { ...payment, month: '2025-06', amountPaise: 900_00 })).toEqual({
+    code: 'noPayThatMonth',
+    month: '2025-06',
+  });
   const advance = { ...payment, type: 'ADVANCE', amountPaise: 5200_00 };
   expect(await asks(savePayment, advance)).toEqual({ code: 'overpays', amount: 200_00, month });
   expect((await recordsOf(cook.app)).payments).toHaveLength(1);
+});
+
+test('a name that another helper has is asked about once', async () => {
+  const profile = { name: 'cook', joinDate: '2026-06-01', endDate: null };
+  expect(await asks(addHelper, { ...COOK, ...profile })).toEqual({ code: 'sameName' });
+  const helperId = await cook.app.hire({ name: 'Cleaner' });
+  expect(await asks(editProfile, { ...profile, helperId })).toEqual({ code: 'sameName' });
+  await cook.app.run(editProfile, { ...profile, helperId });
+  await cook.app.ledger.run(editProfile, { ...profile, helperId, endDate: '2026-06-09' });
 });
 
 test('repaying and writing off lower an advance but no month, and never below zero', async () => {

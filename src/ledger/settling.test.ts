@@ -86,6 +86,15 @@ describe('settling a month', () => {
     expect(await recordsOf(cook.app)).toEqual(before);
   });
 
+  test('more than a round-up counts toward next month, unless a gift is chosen', async () => {
+    cook.goTo('2026-07-03');
+    await cook.settle(month, { paying: 6100_01 });
+    expect(await balances()).toEqual([0, 5899_99]);
+    await cook.undo();
+    await cook.settle(month, { paying: 6100_01, excessAs: 'GIFT' });
+    expect(await balances()).toEqual([0, 6000_00]);
+  });
+
   test('once it is locked, neither a gift nor unused leave can change it', async () => {
     cook.goTo('2026-07-03');
     await cook.mark('ABSENT_UNPAID', '2026-06-10');

@@ -81,6 +81,11 @@ export function StatusGrid({ statement, day, onPick }: Props) {
             {columns.map(({ name, shifts }) => {
               const checked = shifts.every((shift) => statusOf(shift) === status);
               const blank = status === 'NOT_MARKED';
+              // An absence beside her one real shift would cost nothing, and be taken for that shift's.
+              const isSpare = working && shifts.every((shift) => !day[shift].scheduled);
+              if (isSpare && !checked && !blank && status !== 'PRESENT') {
+                return <View key={name} style={styles.cell} />;
+              }
               return (
                 <Tappable
                   key={name}

@@ -1,7 +1,11 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { StyleSheet } from 'react-native';
 import { sumOf } from '@/domain/lists';
 import { useWords } from '@/i18n/use-words';
 import { backlogQuery } from '@/ledger/queries/backlog';
-import { Banner } from '@/ui/notices';
+import { Card } from '@/ui/layout';
+import { LinkRow } from '@/ui/rows';
+import { SPACE } from '@/ui/theme';
 import { PlansToConfirm } from '../catch-up/plans-to-confirm';
 import { open } from '../shared/routes';
 import { useLedgerQuery } from '../shared/use-ledger';
@@ -19,12 +23,18 @@ export function BacklogNotices() {
         <PlansToConfirm key={backlog.helper.id} {...backlog} onChange={catchUp} />
       ))}
       {count > 0 && (
-        <Banner
-          tint="grey"
-          title={t('home.unmarkedEarlier', { count })}
-          action={{ label: t('home.catchUp'), onPress: catchUp }}
-        />
+        // The whole row is the button, since the floating button may lie over its end.
+        <Card style={styles.card}>
+          <LinkRow
+            icon={ListChecks}
+            label={t('home.catchUp')}
+            detail={t('home.unmarkedEarlier', { count })}
+            onPress={catchUp}
+          />
+        </Card>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACE.xs } });

@@ -7,40 +7,14 @@ import { Banner } from '@/ui/notices';
 import { useToday } from '@/ui/today';
 import { helperHref, open } from '../shared/routes';
 
-function useMonthText() {
-  const words = useWords();
-  const today = useToday();
-  return (month: Month) =>
-    yearOf(month) === yearOf(today) ? words.monthName(month) : words.month(month);
-}
-
-/** For the rest of the day on which she was paid, her slip is a tap away. */
-function PaidToday({ account: { helper, months } }: { account: Account }) {
-  const { t } = useWords();
-  const today = useToday();
-  const monthText = useMonthText();
-  const month = months.filter(({ settledOn }) => settledOn === today).at(-1)?.month;
-  if (!month) return null;
-  const { id, name } = helper;
-  return (
-    <Banner
-      tint="green"
-      title={t('home.paidToday', { month: monthText(month), name })}
-      action={{
-        label: t('slip.title'),
-        spokenLabel: t('home.slipFor', { name }),
-        onPress: () => open(helperHref(id, 'slip', { month })),
-      }}
-    />
-  );
-}
-
 /** What is left over from before this month, with the one step that clears it. */
-function Dues({ account }: { account: Account }) {
-  const { t } = useWords();
+export function DuesBanner({ account }: { account: Account }) {
+  const words = useWords();
+  const { t } = words;
   const today = useToday();
   const { id, name, endDate } = account.helper;
-  const monthText = useMonthText();
+  const monthText = (month: Month) =>
+    yearOf(month) === yearOf(today) ? words.monthName(month) : words.month(month);
   const settle = (href: string) => ({
     label: t('home.settle'),
     spokenLabel: t('home.settleWith', { name }),
@@ -94,10 +68,3 @@ function Dues({ account }: { account: Account }) {
     </>
   );
 }
-
-export const DuesBanner = ({ account }: { account: Account }) => (
-  <>
-    <Dues account={account} />
-    <PaidToday account={account} />
-  </>
-);

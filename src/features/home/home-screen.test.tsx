@@ -38,7 +38,7 @@ test('last month is settled from Home, and Undo opens it again', async () => {
 
   await fireEvent.press(await screen.findByLabelText('Settle with Cook'));
   await fireEvent.press(await screen.findByText('Record ₹6,000 and finalise June'));
-  expect(await screen.findByText('June: Cook was paid today')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Slip for Cook')).toBeOnTheScreen();
   expect(await june()).toMatchObject({ finalised: true, balance: 0 });
 
   await fireEvent.press(await screen.findByText('Undo'));

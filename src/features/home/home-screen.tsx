@@ -23,6 +23,7 @@ import { BacklogNotices } from './backlog-notices';
 import { DuesBanner } from './dues-banner';
 import { EveryoneCame } from './everyone-came';
 import { HelperCard } from './helper-card';
+import { PaidToday } from './paid-today';
 
 const addHelper = () => open('/helpers/new');
 
@@ -106,6 +107,7 @@ export function HomeScreen() {
           {accounts.map((account) => (
             <DuesBanner key={account.helper.id} account={account} />
           ))}
+          <PaidToday accounts={accounts} />
           {inView.map((statement) => (
             <HelperCard
               key={statement.helper.id}

@@ -19,6 +19,7 @@ import { useCommand } from '../shared/use-command';
 import { useLedgerQuery } from '../shared/use-ledger';
 import { GoneScreen } from './gone-screen';
 import { paymentFormSchema, RECOVERIES } from './payment-schema';
+import { SalaryNotices } from './salary-notices';
 import { useLastFound } from './use-last-found';
 
 type Props = { statement: Statement; payment?: Payment; type: Payment['type']; method: Method };
@@ -108,6 +109,13 @@ function PaymentForm({ statement, payment, ...initial }: Props) {
         />
       ) : (
         <MonthField {...month} label={t('payments.month')} />
+      )}
+      {!payment && !isAdvance && (
+        <SalaryNotices
+          helperId={helper.id}
+          month={month.value}
+          onMonth={(to) => form.setValue('month', to)}
+        />
       )}
       {isAdvance && recovery === 'INSTALMENTS' && (
         <FormAmount control={control} name="instalment" label={t('payments.instalment')} />

@@ -43,13 +43,14 @@ export function SettleScreen() {
       ? t('refusals.recoveryTooLarge', { most: rupees(mostRecoverable) })
       : recover.error;
   const doesNothing = plan.paying + plan.recovered === 0 && !canFinalise && !options.useLeave;
+  const onlyLocks = plan.paying === 0 && canFinalise;
   const texts = { month: monthName(month), amount: rupees(plan.paying) };
   const choose = (change: SettlementChoices) => setOptions({ ...options, ...change });
   const record = () =>
     run(
       settleMonth,
       { helperId, month, choices, method, expectedDue: due },
-      { done: t('settle.recorded', texts) },
+      { done: t(onlyLocks ? 'salary.finalised' : 'settle.recorded', texts) },
     );
 
   return (
@@ -64,7 +65,10 @@ export function SettleScreen() {
           note={
             finalised ? undefined : t(canFinalise ? 'settle.willLock' : 'settle.staysOpen', texts)
           }
-          label={t(canFinalise ? 'settle.recordAndFinalise' : 'settle.record', texts)}
+          label={t(
+            `settle.${onlyLocks ? 'finalise' : canFinalise ? 'recordAndFinalise' : 'record'}`,
+            texts,
+          )}
           disabled={doesNothing || (paying.error ?? recoverError) !== undefined}
           onPress={() => void finish(record)}
         />
@@ -86,7 +90,7 @@ export function SettleScreen() {
           setRoundUp({ from: due, to });
         }}
       >
-        {methodChoice}
+        {plan.paying > 0 && methodChoice}
       </PayingCard>
     </Screen>
   );

@@ -59,7 +59,8 @@ export function SlipCalendar({ slip: { month, calendar } }: { slip: Slip }) {
         {calendar.legend.map(({ state, count }) => (
           <Row key={state} gap="xs" style={layout.shrink}>
             <StatusMark small state={state} />
-            <SlipText variant="label">{count}</SlipText>
+            {/* The others count shifts, and a count of days among them would mislead. */}
+            {state !== 'DAY_OFF' && <SlipText variant="label">{count}</SlipText>}
             <SlipText variant="caption" tone="muted" style={layout.shrink}>
               {t(`status.${state}`)}
             </SlipText>

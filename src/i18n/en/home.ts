@@ -36,7 +36,7 @@ export const home = {
     plansConfirmed_one: '{{count}} planned shift confirmed',
     plansConfirmed_other: '{{count}} planned shifts confirmed',
     evenWith: '{{name}}: dues and advances cancel out',
-    paidToday: '{{month}}: {{name}} was paid today',
+    paidToday: 'Slips for today’s pay',
     slipFor: 'Slip for {{name}}',
     wentAsPlanned: 'Did these days go as planned for {{name}}?',
     notQuite: 'Change',

@@ -10,7 +10,10 @@ export const payments = {
     date: 'Date',
     month: 'For the month of',
     note: 'Note',
-    recover: 'Take it from her pay',
+    earlierDue: '{{amount}} is still due for {{month}}',
+    payFor: 'Pay for {{month}}',
+    instalmentDue: 'This payment doesn’t cut the advance instalment of {{amount}}',
+    recover: 'Take it from the pay',
     recovery: {
       LATER: 'Later',
       NOW: 'This month',

@@ -65,6 +65,16 @@ export const problems = {
       message: 'The same amount is already recorded on {{date}}.',
       confirm: 'Yes, save',
     },
+    noPayThatMonth: {
+      title: 'Is it for {{month}}?',
+      message: 'That month has no working day, so it will show as overpaid.',
+      confirm: 'Yes, save',
+    },
+    sameName: {
+      title: 'Use this name twice?',
+      message: 'Another helper has the same name. Add a word, such as the job, to tell them apart.',
+      confirm: 'Yes, save',
+    },
     overpays: {
       title: 'Take more than is due?',
       message: '{{month}} will be overpaid by {{amount}}.',

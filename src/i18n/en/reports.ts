@@ -5,7 +5,7 @@ export const reports = {
     shareSlip: 'Share slip',
     helper: 'Helper',
     empty: 'Nothing to report yet',
-    emptyHint: 'Add a helper, and her statement and attendance will be here.',
+    emptyHint: 'Add a helper, and the statement and attendance will be here.',
     statement: 'Salary statement',
     withNotes: 'Print the shift notes too',
     createPdf: 'Create PDF',

@@ -14,6 +14,7 @@ export const settling = {
     NEXT_MONTH: 'Counts toward {{month}}',
     by: 'By',
     record: 'Record {{amount}}',
+    finalise: 'Finalise {{month}}',
     recordAndFinalise: 'Record {{amount}} and finalise {{month}}',
     recorded: '{{amount}} recorded',
     allMarked: 'every shift is marked',

@@ -38,7 +38,7 @@ export const home: Pick<Catalogue, 'home' | 'tabs'> = {
     plansConfirmed_one: 'तय की हुई {{count}} शिफ़्ट दर्ज हुई',
     plansConfirmed_other: 'तय की हुई {{count}} शिफ़्टें दर्ज हुईं',
     evenWith: '{{name}}: बाकी और एडवांस बराबर हैं',
-    paidToday: '{{month}}: {{name}} को आज पैसे दिए',
+    paidToday: 'आज के भुगतान की पर्ची',
     slipFor: '{{name}} की पर्ची',
     wentAsPlanned: 'क्या {{name}} के ये दिन वैसे ही रहे जैसे तय थे?',
     notQuite: 'बदलें',

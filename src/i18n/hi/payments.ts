@@ -12,6 +12,9 @@ export const payments: Pick<Catalogue, 'payments'> = {
     date: 'तारीख़',
     month: 'किस महीने का',
     note: 'नोट',
+    earlierDue: '{{month}} के {{amount}} अभी देने बाकी हैं',
+    payFor: '{{month}} के दें',
+    instalmentDue: 'इस भुगतान में एडवांस की {{amount}} की किस्त नहीं कटेगी',
     recover: 'तनख़्वाह से कब काटें',
     recovery: {
       LATER: 'बाद में',

@@ -65,6 +65,16 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
       message: '{{date}} को इतनी ही रकम पहले से दर्ज है।',
       confirm: 'हाँ, सेव करें',
     },
+    noPayThatMonth: {
+      title: 'क्या यह {{month}} के लिए है?',
+      message: 'उस महीने में काम का कोई दिन नहीं है, इसलिए यह ज़्यादा दिया हुआ दिखेगा।',
+      confirm: 'हाँ, सेव करें',
+    },
+    sameName: {
+      title: 'यही नाम फिर से रखें?',
+      message: 'इस नाम का एक हेल्पर पहले से है। पहचान के लिए नाम के साथ काम भी लिख सकते हैं।',
+      confirm: 'हाँ, सेव करें',
+    },
     overpays: {
       title: 'बाकी रकम से ज़्यादा काटें?',
       message: '{{month}} में {{amount}} ज़्यादा दिए हुए दिखेंगे।',

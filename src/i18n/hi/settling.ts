@@ -16,6 +16,7 @@ export const settling: Pick<Catalogue, 'settle' | 'final'> = {
     NEXT_MONTH: '{{month}} में गिनें',
     by: 'कैसे दिए',
     record: '{{amount}} दर्ज करें',
+    finalise: '{{month}} पक्का करें',
     recordAndFinalise: '{{amount}} दर्ज करें और {{month}} पक्का करें',
     recorded: '{{amount}} दर्ज हुए',
     allMarked: 'पूरी हाज़िरी लगी है',

@@ -22,7 +22,7 @@ export const slip: Pick<Catalogue, 'slip'> = {
     salary: 'तनख़्वाह',
     perMonth: '{{dates}}: महीने के {{amount}}',
     notCut: 'नहीं कटा',
-    instalment: 'एडवांस की किस्त',
+    instalment: 'एडवांस के कटे',
     earlierDues: '{{month}} का बाकी',
     toward: '{{month}} के लिए पहले से',
     paidWith: '{{month}} की तनख़्वाह के साथ दिए',

@@ -8,7 +8,7 @@ export const copies: Pick<Catalogue, 'copies'> = {
     unlisted: 'प्रती वाचता आल्या नाहीत. ({{cause}})',
     failed: 'आजची प्रत होऊ शकली नाही',
     failedHint: 'फोनमध्ये मोकळी जागा आहे का पाहा आणि बॅकअप सेव्ह करा. ({{cause}})',
-    rescue: '{{date}} ची प्रत सेव्ह करा',
+    rescue: '{{date, stem}}ची प्रत सेव्ह करा',
     reasons: {
       daily: 'रोजची प्रत',
       restore: 'रिस्टोअरच्या आधी',
@@ -26,7 +26,7 @@ export const copies: Pick<Catalogue, 'copies'> = {
     },
     delete: {
       button: 'मदतनीस काढून टाका',
-      title: '{{name}} ला काढून टाकायचे?',
+      title: '{{name, stem}}ला काढून टाकायचे?',
       goes: 'हेही काढले जाईल:',
       terms: 'पगार आणि वेळापत्रक',
       attendance_one: '{{count}} खेपेची हजेरी',
@@ -39,7 +39,7 @@ export const copies: Pick<Catalogue, 'copies'> = {
       periods_other: '{{count}} पक्के केलेले महिने',
       advice:
         'काम सोडलेल्या मदतनिसाला काढण्याऐवजी जुन्या मदतनिसांत ठेवा. आधी सगळ्या हिशोबाची प्रत होईल, ती सेटिंग्जमध्ये मिळेल.',
-      done: '{{name}} ला काढून टाकले',
+      done: '{{name, stem}}ला काढून टाकले',
       failed: 'काहीही काढले नाही, कारण आधी प्रत करता आली नाही. ({{cause}})',
     },
   },

@@ -3,7 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const helpers: Pick<Catalogue, 'helper'> = {
   helper: {
     add: 'मदतनीस जोडा',
-    added: '{{name}} ला जोडले',
+    added: '{{name, stem}}ला जोडले',
     edit: 'मदतनिसाची माहिती',
     saved: 'बदल सेव्ह झाले',
     name: 'नाव',
@@ -30,12 +30,12 @@ export const helpers: Pick<Catalogue, 'helper'> = {
     effectiveFrom: 'कधीपासून लागू',
     salaryHistory: 'पगारातले बदल',
     scheduleHistory: 'वेळापत्रकातले बदल',
-    since: '{{date}} पासून',
+    since: '{{date, stem}}पासून',
     deleteVersion: '{{what}} काढा',
     deleted: 'काढून टाकले',
     breaks: 'कामातले खंड',
     archive: 'जुन्या मदतनिसांत ठेवा',
-    archived: '{{name}} ला जुन्या मदतनिसांत ठेवले',
+    archived: '{{name, stem}}ला जुन्या मदतनिसांत ठेवले',
     unarchive: 'होमवर परत आणा',
     askLastDay: 'कामाचा शेवटचा दिवस कोणता होता?',
     rejoin: 'पुन्हा कामावर घ्या',

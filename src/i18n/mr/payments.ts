@@ -12,6 +12,9 @@ export const payments: Pick<Catalogue, 'payments'> = {
     date: 'तारीख',
     month: 'कोणत्या महिन्याचा',
     note: 'टीप',
+    earlierDue: '{{month}}चे {{amount}} अजून द्यायचे आहेत',
+    payFor: '{{month}}चे द्या',
+    instalmentDue: 'या नोंदीत उचलीचा {{amount}} हप्ता कापला जाणार नाही',
     recover: 'पगारातून कधी कापायची',
     recovery: {
       LATER: 'नंतर',

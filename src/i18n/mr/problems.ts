@@ -51,7 +51,7 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
   },
   questions: {
     replaceVersion: {
-      title: '{{date}} च्या अटी बदलायच्या?',
+      title: '{{date, stem}}च्या अटी बदलायच्या?',
       message: 'त्या तारखेपासूनची एक नोंद आधीच आहे. नवी नोंद तिची जागा घेईल.',
       confirm: 'बदला',
     },
@@ -63,6 +63,16 @@ export const problems: Pick<Catalogue, 'fields' | 'refusals' | 'questions' | 'fa
     sameAmountTwice: {
       title: '{{amount}} पुन्हा नोंदवायचे?',
       message: '{{date}} रोजी एवढीच रक्कम आधीच नोंदवली आहे.',
+      confirm: 'हो, सेव्ह करा',
+    },
+    noPayThatMonth: {
+      title: 'हे पैसे {{month}} साठी आहेत?',
+      message: 'त्या महिन्यात कामाचा एकही दिवस नाही, म्हणून हे जास्त दिलेले दिसतील.',
+      confirm: 'हो, सेव्ह करा',
+    },
+    sameName: {
+      title: 'हेच नाव पुन्हा ठेवायचे?',
+      message: 'या नावाचा मदतनीस आधीच आहे. ओळखू यावे म्हणून नावासोबत कामही लिहू शकता.',
       confirm: 'हो, सेव्ह करा',
     },
     overpays: {

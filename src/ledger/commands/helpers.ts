@@ -5,6 +5,7 @@ import { checked, hasAShift, profileEntry, termsEntry } from '../../domain/entri
 import { day } from '../../domain/fields';
 import type { Helper } from '../../domain/records';
 import { Refusal } from '../../domain/refusal';
+import { helpers } from '../../storage/schema';
 import { added, changed } from '../change';
 import type { Command, Context } from '../command';
 import { loadContract } from '../load';
@@ -13,10 +14,18 @@ import { versionsOf } from './terms';
 type Profile = z.input<typeof profileEntry>;
 type FirstTerms = Omit<z.input<typeof termsEntry>, 'effectiveFrom'>;
 
+/** Two cards with one name would have the wrong helper marked or paid. */
+async function confirmName({ db, confirm }: Context, name: string, helperId?: string) {
+  const all = await db.select({ id: helpers.id, name: helpers.name }).from(helpers);
+  const same = all.filter((helper) => helper.name.toLowerCase() === name.toLowerCase());
+  if (same.length > 0 && !same.some(({ id }) => id === helperId)) confirm({ code: 'sameName' });
+}
+
 /** Returns the new helper's id. */
 export const addHelper: Command<Profile & FirstTerms, string> = async (context, input) => {
   const profile = checked(profileEntry, input);
   const terms = checked(termsEntry.check(hasAShift), { ...input, effectiveFrom: profile.joinDate });
+  await confirmName(context, profile.name);
   const helper = {
     ...profile,
     id: context.newId(),
@@ -42,12 +51,15 @@ async function changeHelper(
   await write([changed('helpers', helper, { ...helper, ...changeOf(helper) })]);
 }
 
-export const editProfile: Command<{ helperId: string } & Profile> = (context, input) =>
-  changeHelper(context, input.helperId, ({ archived }) => {
-    const profile = checked(profileEntry, input);
+export const editProfile: Command<{ helperId: string } & Profile> = async (context, input) => {
+  const profile = checked(profileEntry, input);
+  await confirmName(context, profile.name, input.helperId);
+  await changeHelper(context, input.helperId, ({ archived }) => ({
+    ...profile,
     // Someone with no last day is still earning, so she can't stay out of sight.
-    return { ...profile, archived: archived && profile.endDate !== null };
-  });
+    archived: archived && profile.endDate !== null,
+  }));
+};
 
 export const archiveHelper: Command<{ helperId: string; lastDay?: Day }> = (
   context,

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { Day } from '../../domain/calendar';
-import { versionOn } from '../../domain/contract';
+import type { Day, Month } from '../../domain/calendar';
+import { versionOn, worksIn } from '../../domain/contract';
 import { checked, paymentEntry } from '../../domain/entries';
 import type { Paise } from '../../domain/money';
 import type { Payment } from '../../domain/records';
@@ -51,6 +51,11 @@ export async function confirmRepeatedAmount({ db, confirm }: Context, payment: P
   if (same.some(({ id }) => id !== payment.id)) confirm({ code: 'sameAmountTwice', amount, date });
 }
 
+async function confirmMonthWorked({ db, confirm }: Context, helperId: string, month: Month) {
+  const helper = await loadRow(db, 'helpers', helperId);
+  if (!worksIn(helper, month)) confirm({ code: 'noPayThatMonth', month });
+}
+
 /** Adds a payment, or edits the one with `id`. Returns its id. */
 export const savePayment: Command<
   { helperId: string; id?: string } & z.input<typeof paymentEntry>,
@@ -86,6 +91,9 @@ export const savePayment: Command<
 
   if (resized) await confirmLargeAmount(context, payment.helperId, entry.date, entry.amountPaise);
   if (resized || moved) await confirmRepeatedAmount(context, payment);
+  if (refiled && payment.periodMonth) {
+    await confirmMonthWorked(context, payment.helperId, payment.periodMonth);
+  }
   if (!isSalary && !before && month !== null) {
     await allocateAdvance(context, {
       paymentId: payment.id,
