@@ -23,15 +23,19 @@ export function useRoomForText(width: number) {
   return { flexGrow: 1, flexShrink: 1, flexBasis: width * Math.max(1, fontScale) };
 }
 
+const byGap = <Style,>(styleOf: (gap: number) => Style) =>
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, styleOf(gap)]));
+
+// Made once: in a browser, a style that isn't from a sheet is worked out afresh for each view.
+const columnGaps = StyleSheet.create(byGap((gap) => ({ gap })));
+const rowGaps = StyleSheet.create(byGap((gap) => ({ columnGap: gap, rowGap: gap })));
+
 export const Column = ({ gap, style, ...props }: Props) => (
-  <View {...props} style={[gap && { gap: SPACE[gap] }, style]} />
+  <View {...props} style={[gap && columnGaps[gap], style]} />
 );
 
 export const Row = ({ gap = 'sm', wrap, style, ...props }: Props & { wrap?: boolean }) => (
-  <View
-    {...props}
-    style={[layout.row, wrap && layout.wrap, { columnGap: SPACE[gap], rowGap: SPACE[gap] }, style]}
-  />
+  <View {...props} style={[layout.row, wrap && layout.wrap, rowGaps[gap], style]} />
 );
 
 export function Card({ gap = 'sm', style, ...props }: Props) {

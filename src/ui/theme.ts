@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const light = {
   background: '#F7F6F1',
@@ -80,3 +80,15 @@ export function themedStyles<Styles extends Parameters<typeof StyleSheet.create>
     return sheetOf(use(SchemeContext));
   };
 }
+
+const tintStyles = <Style extends TextStyle>(styleOf: (tint: Colors['tints'][Tint]) => Style) =>
+  themedStyles(
+    ({ tints }) =>
+      Object.fromEntries(
+        Object.entries(tints).map(([name, tint]) => [name, styleOf(tint)]),
+      ) as Record<Tint, Style>,
+  );
+
+/** Each tint as a background, and as the text on it, for grids of many cells. */
+export const useFills = tintStyles(({ fill }) => ({ backgroundColor: fill }));
+export const useInks = tintStyles(({ ink }) => ({ color: ink }));

@@ -6,6 +6,7 @@ import { rupees } from '@/domain/money';
 import { dayIn, type Statement, type StatementDay } from '@/domain/statement';
 import { STATUSES } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Button } from '@/ui/button';
 import { Card, Column, layout, Row, useRoomForText } from '@/ui/layout';
 import { GRID_TEXT_SCALE, MonthGrid } from '@/ui/month-grid';
@@ -93,32 +94,34 @@ export function CalendarTab({ statement }: { statement: Statement }) {
           }}
         />
       </Card>
-      <Legend />
-      {!finalised && (
-        <Card style={styles.away}>
-          <LinkRow
-            icon={CalendarRange}
-            label={t('range.title')}
-            detail={t('range.examples')}
-            onPress={() => open(helperHref(helper.id, 'range', { near: firstDayOf(month) }))}
-          />
+      <BelowTheFold>
+        <Legend />
+        {!finalised && (
+          <Card style={styles.away}>
+            <LinkRow
+              icon={CalendarRange}
+              label={t('range.title')}
+              detail={t('range.examples')}
+              onPress={() => open(helperHref(helper.id, 'range', { near: firstDayOf(month) }))}
+            />
+          </Card>
+        )}
+        <Card>
+          <Row wrap>
+            <Column style={room}>
+              <Text variant="caption" tone="muted">
+                {t('calendar.payable', { month: monthName(month) })}
+              </Text>
+              <Text variant="title">{rupees(figures.payable)}</Text>
+            </Column>
+            <Button
+              kind="text"
+              label={t('calendar.seeWhy')}
+              onPress={() => open(helperHref(helper.id, 'salary', { month }))}
+            />
+          </Row>
         </Card>
-      )}
-      <Card>
-        <Row wrap>
-          <Column style={room}>
-            <Text variant="caption" tone="muted">
-              {t('calendar.payable', { month: monthName(month) })}
-            </Text>
-            <Text variant="title">{rupees(figures.payable)}</Text>
-          </Column>
-          <Button
-            kind="text"
-            label={t('calendar.seeWhy')}
-            onPress={() => open(helperHref(helper.id, 'salary', { month }))}
-          />
-        </Row>
-      </Card>
+      </BelowTheFold>
       {editing && (
         <ShiftEditor statement={statement} date={editing} onClose={() => setEditing(null)} />
       )}

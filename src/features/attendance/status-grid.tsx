@@ -10,7 +10,7 @@ import { Column, layout, Row } from '@/ui/layout';
 import { GRID_TEXT_SCALE } from '@/ui/month-grid';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { RADIUS, themedStyles, useColors } from '@/ui/theme';
+import { RADIUS, themedStyles, useColors, useFills, useInks } from '@/ui/theme';
 import { STATE_TINTS } from '../shared/status-mark';
 
 type Props = {
@@ -24,6 +24,7 @@ export function StatusGrid({ statement, day, onPick }: Props) {
   const { t } = useWords();
   const styles = useStyles();
   const colors = useColors();
+  const [fills, inks] = [useFills(), useInks()];
   const columns = [
     ...SHIFTS.map((shift) => ({ name: t(`shift.${shift}`), shifts: [shift] as readonly Shift[] })),
     ...(day.shifts.length === 1 ? [] : [{ name: t('marking.wholeDay'), shifts: SHIFTS }]),
@@ -60,7 +61,8 @@ export function StatusGrid({ statement, day, onPick }: Props) {
         ))}
       </Row>
       {order.map((status) => {
-        const tint = colors.tints[STATE_TINTS[status] ?? 'grey'];
+        const tintName = STATE_TINTS[status] ?? 'grey';
+        const tint = colors.tints[tintName];
         const proposed = proposesLeave && status === 'PAID_LEAVE';
         return (
           <Row key={status} gap="xs">
@@ -95,15 +97,19 @@ export function StatusGrid({ statement, day, onPick }: Props) {
                   onPress={() => onPick(shifts, status)}
                   style={[
                     styles.cell,
-                    blank ? styles.blank : { backgroundColor: checked ? tint.ink : tint.fill },
+                    blank
+                      ? styles.blank
+                      : checked
+                        ? { backgroundColor: tint.ink }
+                        : fills[tintName],
                     blank && checked && styles.blankChecked,
                   ]}
                 >
-                  <View style={blank && checked && styles.dot} />
+                  {blank && checked && <View style={styles.dot} />}
                   {!blank && (
                     <Text
                       variant="heading"
-                      color={checked ? tint.fill : tint.ink}
+                      style={checked ? { color: tint.fill } : inks[tintName]}
                       maxFontSizeMultiplier={GRID_TEXT_SCALE}
                     >
                       {GLYPHS[status]}

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Gift from 'lucide-react-native/icons/gift';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
@@ -6,6 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Table from 'lucide-react-native/icons/table';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { StyleSheet } from 'react-native';
+import { addMonths } from '@/domain/calendar';
 import { useWords } from '@/i18n/use-words';
 import { statementQuery } from '@/ledger/queries/statements';
 import { Button } from '@/ui/button';
@@ -20,9 +20,10 @@ import { ExtrasTab } from '../payments/extras-tab';
 import { PaymentsTab } from '../payments/payments-tab';
 import { TableTab } from '../reports/table-tab';
 import { SalaryTab } from '../salary/salary-tab';
-import { HELPER_TABS, helperHref, open, useHelperParams } from '../shared/routes';
-import { useLedgerQuery } from '../shared/use-ledger';
+import { HELPER_TABS, helperHref, open } from '../shared/routes';
+import { useLedgerQuery, useReadAhead } from '../shared/use-ledger';
 import { NothingHere } from '../shell/failures';
+import { usePlace } from './use-place';
 
 const TABS = {
   calendar: { icon: CalendarDays, Content: CalendarTab },
@@ -35,9 +36,9 @@ const TABS = {
 /** The tabs share one route and one statement, so switching tab reads nothing. */
 export function HelperHomeScreen() {
   const { t } = useWords();
-  const { helperId, month } = useHelperParams();
-  const params = useLocalSearchParams<{ tab: string }>();
+  const { helperId, month, goTo, ...params } = usePlace();
   const statement = useLedgerQuery(statementQuery(helperId, month), { keepPrevious: true });
+  useReadAhead(statementQuery(helperId, addMonths(month, -1)), statement);
   const tab = HELPER_TABS.find((known) => known === params.tab);
   if (!tab) return <NothingHere />;
   if (statement?.helper.id !== helperId) return null;
@@ -56,7 +57,7 @@ export function HelperHomeScreen() {
       }
       toolbar={
         <Row wrap style={styles.toolbar}>
-          <MonthSelector value={month} onChange={(to) => router.setParams({ month: to })} />
+          <MonthSelector value={month} onChange={(to) => goTo({ month: to })} />
           {statement.finalised ? (
             <Badge icon={Lock} tint="green" label={t('period.FINALISED')} />
           ) : (
@@ -72,7 +73,7 @@ export function HelperHomeScreen() {
             icon: TABS[key].icon,
           }))}
           current={tab}
-          onChange={(to) => router.setParams({ tab: to })}
+          onChange={(to) => goTo({ tab: to })}
         />
       }
     >

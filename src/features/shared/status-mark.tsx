@@ -4,7 +4,7 @@ import type { Slot, SlotState } from '@/domain/statement';
 import type { Words } from '@/i18n/words';
 import { GRID_TEXT_SCALE } from '@/ui/month-grid';
 import { Text } from '@/ui/text';
-import { RADIUS, themedStyles, useColors, type Tint } from '@/ui/theme';
+import { RADIUS, themedStyles, useColors, useFills, useInks, type Tint } from '@/ui/theme';
 
 export const STATE_TINTS: Record<SlotState, Tint | null> = {
   PRESENT: 'green',
@@ -40,21 +40,20 @@ type Props = Shown &
 export function StatusMark({ state, planned, small, style }: Props) {
   const styles = useStyles();
   const { tints } = useColors();
+  const [fills, inks] = [useFills(), useInks()];
   const shown = planned ?? state;
-  const tintName = STATE_TINTS[shown];
-  const tint = tintName && tints[tintName];
+  const tint = STATE_TINTS[shown];
   const look = planned
-    ? [styles.outlined, { borderColor: tint?.ink }]
+    ? [styles.outlined, tint && { borderColor: tints[tint].ink }]
     : tint
-      ? { backgroundColor: tint.fill }
+      ? fills[tint]
       : state === 'NOT_MARKED' && styles.outlined;
   return (
     <View aria-hidden style={[styles.mark, small && styles.small, look, style]}>
       {tint && (
         <Text
-          color={tint.ink}
           maxFontSizeMultiplier={small ? 1 : GRID_TEXT_SCALE}
-          style={styles.glyph}
+          style={[styles.glyph, inks[tint]]}
         >
           {GLYPHS[shown]}
         </Text>

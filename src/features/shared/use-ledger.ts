@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import type { Query } from '@/ledger/command';
 import type { Ledger } from '@/ledger/ledger';
 
@@ -27,4 +27,18 @@ export function useLedgerQuery<Result>(query: Query<Result>, { keepPrevious = fa
     ...queryOptionsOf(useLedger(), query),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
+}
+
+const READ_AHEAD_MS = 200;
+
+/** Reads a query that the user is likely to want next, a moment after each change of `shown`. */
+export function useReadAhead(query: Query<unknown>, shown: unknown) {
+  const ledger = useLedger();
+  const client = useQueryClient();
+  const read = useEffectEvent(() => void client.prefetchQuery(queryOptionsOf(ledger, query)));
+  useEffect(() => {
+    if (!shown) return;
+    const timer = setTimeout(read, READ_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
 }
