@@ -68,6 +68,14 @@ export const localDayOf = (instant: Date): Day =>
 export const localTimeOf = (instant: Date) =>
   `${twoDigits(instant.getHours())}:${twoDigits(instant.getMinutes())}`;
 
+/** `2026-06-01T09:30:00+05:30`. luxon would add 70 KB to the app for this alone. */
+export function localInstantOf(instant: Date) {
+  const east = -instant.getTimezoneOffset();
+  const [hours, minutes] = [Math.floor(Math.abs(east) / 60), Math.abs(east) % 60].map(twoDigits);
+  const time = `${localTimeOf(instant)}:${twoDigits(instant.getSeconds())}`;
+  return `${localDayOf(instant)}T${time}${east < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
 /** A month in rows of Monday to Sunday, with null where a row reaches outside it. */
 export function weeksOf(month: Month): (Day | null)[][] {
   const days = daysOf(month);

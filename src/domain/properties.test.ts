@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import fc from 'fast-check';
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone } from 'luxon';
 import { blankBook } from './book';
-import { addDays, addMonths, daysOf, lengthOf, weekdayOf } from './calendar';
+import { addDays, addMonths, daysOf, lengthOf, localInstantOf, weekdayOf } from './calendar';
 import { totalPaise } from './lists';
 import { withMarkings } from './marking';
 import { parseAmount, rupees } from './money';
@@ -186,5 +186,24 @@ test('calendar arithmetic agrees with luxon', () =>
         date.daysInMonth,
         date.plus({ months }).toFormat('yyyy-MM'),
       ]);
+    }),
+  ));
+
+test('an instant is written with its zone’s offset, as luxon writes it', () =>
+  fc.assert(
+    fc.property(int(0, 4e9), int(-48, 56), (seconds, quarters) => {
+      const zoned = DateTime.fromSeconds(seconds, {
+        zone: FixedOffsetZone.instance(quarters * 15),
+      });
+      const asTheDeviceHasIt = {
+        getFullYear: () => zoned.year,
+        getMonth: () => zoned.month - 1,
+        getDate: () => zoned.day,
+        getHours: () => zoned.hour,
+        getMinutes: () => zoned.minute,
+        getSeconds: () => zoned.second,
+        getTimezoneOffset: () => -zoned.offset,
+      };
+      expect(localInstantOf(asTheDeviceHasIt)).toBe(zoned.toFormat("yyyy-MM-dd'T'HH:mm:ssZZ"));
     }),
   ));

@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
 import type { z } from 'zod';
-import { addDays, type Day } from '../../domain/calendar';
+import { addDays, localInstantOf, type Day } from '../../domain/calendar';
 import { checked, hasAShift, profileEntry, termsEntry } from '../../domain/entries';
 import { day } from '../../domain/fields';
 import type { Helper } from '../../domain/records';
@@ -29,7 +28,7 @@ export const addHelper: Command<Profile & FirstTerms, string> = async (context, 
   const helper = {
     ...profile,
     id: context.newId(),
-    createdAt: DateTime.fromJSDate(context.now).toISO() as string,
+    createdAt: localInstantOf(context.now),
     archived: false,
     gaps: [],
   };
