@@ -49,7 +49,7 @@ export function useMarking(helper: Helper) {
     return run(
       markShifts,
       { markings: markings.map((marking) => ({ ...marking, helperId: helper.id })) },
-      { done: markedText(words, helper.name, markings, today) },
+      { done: () => markedText(words, helper.name, markings, today) },
     );
   };
 }
