@@ -5,13 +5,12 @@ import {
   addDays,
   addMonths,
   dayNumberOf,
-  daysOf,
   monthOf,
   twoDigits,
   type Day,
   type Month,
 } from './calendar';
-import { contractDay, isEmployed, type Contract } from './contract';
+import { contractDay, worksIn, type Contract } from './contract';
 import type { Helper, Settings } from './records';
 import { shiftKey } from './statement';
 import { SHIFTS, type Shift } from './vocabulary';
@@ -59,9 +58,7 @@ const awaitsMark = (roster: Roster, date: Day, shift: Shift) =>
   contractDay(roster, date).shifts.includes(shift);
 
 const awaitsReview = ({ helper, finalised }: Roster, month: Month) =>
-  month >= addedMonthOf(helper) &&
-  !finalised.includes(month) &&
-  daysOf(month).some((date) => isEmployed(helper, date));
+  month >= addedMonthOf(helper) && !finalised.includes(month) && worksIn(helper, month);
 
 /** The helpers whom a reminder would name. With none, there is nothing to remind of. */
 export const helpersDue = (rosters: Roster[], { kind, date }: Occasion) =>

@@ -70,7 +70,7 @@ export const worksAfter = ({ helper }: Pick<Book, 'helper'>, month: Month) =>
   worksIn(helper, addMonths(month, 1));
 
 /** More than this may be a slip of the finger, which a gift would lock into the month's pay. */
-const LARGEST_ROUND_UP = 100_00;
+export const LARGEST_ROUND_UP = 100_00;
 
 export type Settlement = ReturnType<typeof settlementOf>;
 

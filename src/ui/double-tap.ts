@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 /** How far each can drift between the two halves of a double tap. */
 const DRIFT = { finger: 20, mouse: 2 };
 

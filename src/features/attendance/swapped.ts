@@ -1,4 +1,4 @@
-import type { Statement } from '@/domain/statement';
+import { slotsOf, type Statement } from '@/domain/statement';
 
 /**
  * Whether the month's visits outside the schedule are all made up for, by an extra on their day or
@@ -6,7 +6,7 @@ import type { Statement } from '@/domain/statement';
  */
 export function areVisitsMadeUp({ days, extras }: Statement) {
   const paidDays = extras.flatMap(({ kind, date }) => (kind === 'EXTRA_WORK' ? date : []));
-  const slots = days.flatMap(({ AM, PM }) => [AM, PM]);
+  const slots = slotsOf(days);
   const visits = slots.filter(
     ({ scheduled, state, date }) => !scheduled && state === 'PRESENT' && !paidDays.includes(date),
   );

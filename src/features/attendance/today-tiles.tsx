@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { shiftsOf } from '@/domain/contract';
 import { GLYPHS } from '@/domain/glyphs';
 import { rupees } from '@/domain/money';
 import { worthOfShifts } from '@/domain/pay';
@@ -6,14 +7,13 @@ import type { Helper } from '@/domain/records';
 import type { Slot, StatementDay } from '@/domain/statement';
 import { SHIFTS, type Status } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
+import { DOUBLE_TAP_MS } from '@/ui/double-tap';
 import { layout, Row, useRoomForText } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { RADIUS, themedStyles, useColors } from '@/ui/theme';
 import { STATE_TINTS, stateText } from '../shared/status-mark';
 import { useMarking } from './use-marking';
-
-const DOUBLE_TAP_MS = 500;
 
 type Props = {
   helper: Helper;
@@ -83,9 +83,7 @@ function Tile({ helper, day, slot, locked, onHome, onEdit }: Props & { slot: Slo
 export function TodayTiles(props: Props) {
   const { day } = props;
   const active = SHIFTS.filter((shift) => day[shift].state !== 'DAY_OFF' || day[shift].planned);
-  const usual = SHIFTS.filter((shift) =>
-    shift === 'AM' ? day.schedule.morning : day.schedule.evening,
-  );
+  const usual = shiftsOf(day.schedule);
   return (
     <Row wrap style={[layout.grow, useStyles().tiles]}>
       {SHIFTS.filter((shift) => active.includes(shift) || usual.includes(shift)).map((shift) => (

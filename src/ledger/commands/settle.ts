@@ -5,7 +5,7 @@ import { paise } from '../../domain/fields';
 import { closingDayOf } from '../../domain/locks';
 import type { Paise } from '../../domain/money';
 import { Refusal } from '../../domain/refusal';
-import { settlementOf, type SettlementChoices } from '../../domain/settlement';
+import { LARGEST_ROUND_UP, settlementOf, type SettlementChoices } from '../../domain/settlement';
 import type { Method } from '../../domain/vocabulary';
 import { added } from '../change';
 import type { Command } from '../command';
@@ -42,7 +42,7 @@ export const settleMonth: Command<Settle> = async (context, input) => {
   }
   if (plan.due !== input.expectedDue) throw new Refusal({ code: 'changedSince' });
   const salary = plan.statement.days[0]?.term.monthlyAmountPaise ?? 0;
-  if (plan.excess > 0 && plan.paying > Math.max(salary * 2, plan.due + 100_00)) {
+  if (plan.excess > 0 && plan.paying > Math.max(salary * 2, plan.due + LARGEST_ROUND_UP)) {
     context.confirm({ code: 'overTwiceSalary', amount: plan.paying, salary });
   }
 
