@@ -81,7 +81,8 @@ export function layoutFaults() {
   for (const target of shown(`${roles}, input, textarea`)) {
     const { width, height } = target.getBoundingClientRect();
     // Seven columns of 48 don't fit in 320.
-    const isDay = target.parentElement.parentElement.children.length === 7;
+    const { parentElement: parent } = target;
+    const isDay = [parent, parent.parentElement].some(({ children }) => children.length === 7);
     if (height < 47.5 || width < (isDay ? 40 : 47.5)) report(`${width} × ${height}`, target);
   }
   return faults;

@@ -20,14 +20,14 @@ type ChipProps = Omit<Option<unknown>, 'value'> & {
 };
 
 export function Chip({ label, spokenLabel, mark, role, checked, onPress }: ChipProps) {
-  const styles = useStyles();
+  const styles = useChipStyles();
   return (
     <Tappable
       role={role}
       aria-checked={checked}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.chip, checked && styles.checked]}
+      style={[styles.chip, styles.outline, checked && styles.checked]}
     >
       {mark}
       <Text variant={checked ? 'label' : 'body'} style={[layout.shrink, layout.centredText]}>
@@ -68,6 +68,9 @@ type MultiChoiceProps<Value> = FieldProps & {
   onChange: (value: Value[]) => void;
 };
 
+export const toggled = <Value,>(values: Value[], one: Value) =>
+  values.includes(one) ? values.filter((other) => other !== one) : [...values, one];
+
 /** Any of a few options. */
 export function MultiChoice<Value>({
   options,
@@ -75,8 +78,6 @@ export function MultiChoice<Value>({
   onChange,
   ...field
 }: MultiChoiceProps<Value>) {
-  const toggle = (one: Value) =>
-    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
   return (
     <Field {...field}>
       <Row wrap role="group" aria-label={field.label}>
@@ -86,7 +87,7 @@ export function MultiChoice<Value>({
             {...option}
             role="checkbox"
             checked={value.includes(option.value)}
-            onPress={() => toggle(option.value)}
+            onPress={() => onChange(toggled(value, option.value))}
           />
         ))}
       </Row>
@@ -94,7 +95,7 @@ export function MultiChoice<Value>({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+export const useChipStyles = themedStyles((colors) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -103,6 +104,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
+  },
+  outline: {
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS.control,

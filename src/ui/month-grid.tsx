@@ -7,6 +7,7 @@ import { Text } from './text';
 
 /** Seven columns can't widen, so text in them grows only this far. */
 export const GRID_TEXT_SCALE = 1.3;
+export const WEEKDAY_TEXT_SCALE = 1.15;
 
 /** A month laid out from Monday to Sunday. */
 export function MonthGrid({
@@ -25,7 +26,7 @@ export function MonthGrid({
             key={weekday}
             variant="caption"
             tone="muted"
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={WEEKDAY_TEXT_SCALE}
             style={styles.heading}
           >
             {weekdayShort(weekday)}

@@ -70,7 +70,7 @@ export function EmptyState({ icon, title, message, children }: EmptyProps) {
       </View>
       <Heading style={layout.centredText}>{title}</Heading>
       {message !== undefined && (
-        <Text tone="muted" style={layout.centredText}>
+        <Text tone="muted" style={[layout.centredText, styles.message]}>
           {message}
         </Text>
       )}
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
   },
   badge: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: SPACE.xs },
   empty: { alignItems: 'center', paddingVertical: SPACE.xl, paddingHorizontal: SPACE.md },
+  message: { marginBottom: SPACE.md },
   halo: { padding: 20, borderRadius: 40, marginBottom: SPACE.sm },
 });

@@ -24,7 +24,7 @@ export function TextField({ label, error, hint, large, ...input }: TextFieldProp
           input.multiline && styles.multiline,
           {
             color: colors.text,
-            outlineColor: colors.primary,
+            outlineColor: error === undefined ? colors.primary : colors.danger,
           },
         ]}
       />

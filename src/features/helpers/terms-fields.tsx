@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { rupees } from '@/domain/money';
-import { DAY_BASES, LIMITS, WEEKDAYS } from '@/domain/vocabulary';
+import { DAY_BASES, LIMITS } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
-import { MultiChoice } from '@/ui/choices';
 import { Disclosure } from '@/ui/rows';
+import { WeekdayChoice } from '@/ui/weekday-choice';
 import { FormChoice, useField } from '../shared/form-fields';
 import { previewOf, type TypedTerms } from './terms-form';
 
@@ -32,15 +32,7 @@ export function TermsFields({ children }: { children?: ReactNode }) {
           { value: 'BOTH', label: t('helper.both') },
         ]}
       />
-      <MultiChoice
-        {...weekdays}
-        label={t('helper.weekdays')}
-        options={WEEKDAYS.map((value) => ({
-          value,
-          label: words.weekdayShort(value),
-          spokenLabel: words.weekday(value),
-        }))}
-      />
+      <WeekdayChoice {...weekdays} label={t('helper.weekdays')} />
       <Disclosure label={t('common.more')}>
         <FormChoice
           control={control}
