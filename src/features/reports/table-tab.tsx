@@ -1,8 +1,9 @@
 import { metaHelper, tableFeatures, useTable, type Row } from '@tanstack/react-table';
 import { createContext, use, useDeferredValue, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ScaledSize } from 'react-native';
 import { columnsOf, type ColumnMeaning } from '@/documents/table';
 import type { Day } from '@/domain/calendar';
+import { sumOf } from '@/domain/lists';
 import type { Statement, StatementDay } from '@/domain/statement';
 import { SHIFTS, type Shift } from '@/domain/vocabulary';
 import { useWords } from '@/i18n/use-words';
@@ -27,6 +28,18 @@ const WIDTHS: Partial<Record<ColumnMeaning['field'], number>> = {
 
 const ROW_HEIGHT = 49;
 const AROUND_THE_ROWS = 190;
+
+const WHOLE = { rows: Infinity, columns: Infinity };
+
+/** How many rows and columns begin inside the window. */
+function screenfulOf(meanings: ColumnMeaning[], window: ScaledSize) {
+  const leftOf = (index: number) =>
+    sumOf(meanings.slice(0, index), ({ field }) => WIDTHS[field] ?? 0);
+  return {
+    rows: Math.ceil((window.height - AROUND_THE_ROWS) / ROW_HEIGHT),
+    columns: meanings.filter((_, index) => leftOf(index) < window.width).length,
+  };
+}
 
 /** Read once for the table, where each cell would otherwise watch the window. */
 const FontScaleContext = createContext(1);
@@ -55,29 +68,33 @@ function Box({ field, isHeading, children }: BoxProps) {
 
 type RowProps = {
   row: Row<typeof features, StatementDay>;
+  columns: number;
   onEdit: (day: StatementDay, meaning: ColumnMeaning) => void;
 };
 
-function DayRow({ row, onEdit }: RowProps) {
+function DayRow({ row, columns, onEdit }: RowProps) {
   const styles = useStyles();
   return (
     <View role="row" style={styles.row}>
-      {row.getAllCells().map((cell) => {
-        const { meta, header } = cell.column.columnDef;
-        return (
-          meta && (
-            <Box key={cell.id} field={meta.field}>
-              <TableCell
-                day={row.original}
-                meaning={meta}
-                heading={String(header)}
-                value={cell.getValue<string>()}
-                onEdit={onEdit}
-              />
-            </Box>
-          )
-        );
-      })}
+      {row
+        .getAllCells()
+        .slice(0, columns)
+        .map((cell) => {
+          const { meta, header } = cell.column.columnDef;
+          return (
+            meta && (
+              <Box key={cell.id} field={meta.field}>
+                <TableCell
+                  day={row.original}
+                  meaning={meta}
+                  heading={String(header)}
+                  value={cell.getValue<string>()}
+                  onEdit={onEdit}
+                />
+              </Box>
+            )
+          );
+        })}
     </View>
   );
 }
@@ -98,9 +115,15 @@ export function TableTab({ statement }: { statement: Statement }) {
   const { helper, month, days, finalised } = statement;
   const columns = columnsOf(words);
   const table = useTable({ features, columns, data: days });
-  const { fontScale, height } = useWindowDimensions();
+  const window = useWindowDimensions();
   // A screenful is drawn at once, and the rest of the month just after.
-  const drawn = useDeferredValue(Infinity, Math.ceil((height - AROUND_THE_ROWS) / ROW_HEIGHT));
+  const drawn = useDeferredValue(
+    WHOLE,
+    screenfulOf(
+      columns.map(({ meta }) => meta),
+      window,
+    ),
+  );
 
   const edit = (day: StatementDay, meaning: ColumnMeaning) => {
     const { date } = day;
@@ -121,13 +144,13 @@ export function TableTab({ statement }: { statement: Statement }) {
     </View>
   );
   return (
-    <FontScaleContext value={fontScale}>
+    <FontScaleContext value={window.fontScale}>
       <FrozenGrid label={`${words.t('reports.attendance')}, ${words.month(month)}`} header={header}>
         {table
           .getRowModel()
-          .rows.slice(0, drawn)
+          .rows.slice(0, drawn.rows)
           .map((row) => (
-            <DayRow key={row.id} row={row} onEdit={edit} />
+            <DayRow key={row.id} row={row} columns={drawn.columns} onEdit={edit} />
           ))}
       </FrozenGrid>
       {editing && (
