@@ -2,12 +2,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import { useDeferredValue } from 'react';
 import { isSquare } from '@/domain/account';
 import { monthOf } from '@/domain/calendar';
 import type { Statement } from '@/domain/statement';
 import { useWords } from '@/i18n/use-words';
 import { accountsQuery } from '@/ledger/queries/accounts';
 import { statementsQuery } from '@/ledger/queries/statements';
+import { BelowTheFold } from '@/ui/below-the-fold';
 import { Button, FloatingButton, IconButton } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { EmptyState } from '@/ui/notices';
@@ -24,6 +26,8 @@ import { DuesBanner } from './dues-banner';
 import { EveryoneCame } from './everyone-came';
 import { HelperCard } from './helper-card';
 import { PaidToday } from './paid-today';
+
+const CARDS_IN_A_SCREENFUL = 5;
 
 const addHelper = () => open('/helpers/new');
 
@@ -63,6 +67,7 @@ export function HomeScreen() {
   const today = useToday();
   const statements = useLedgerQuery(statementsQuery(monthOf(today)));
   const accounts = useLedgerQuery(accountsQuery);
+  const drawn = useDeferredValue(Infinity, CARDS_IN_A_SCREENFUL);
 
   const accountOf = ({ helper }: Statement) =>
     accounts?.find((account) => account.helper.id === helper.id);
@@ -108,19 +113,21 @@ export function HomeScreen() {
             <DuesBanner key={account.helper.id} account={account} />
           ))}
           <PaidToday accounts={accounts} />
-          {inView.map((statement) => (
+          {inView.slice(0, drawn).map((statement) => (
             <HelperCard
               key={statement.helper.id}
               statement={statement}
               account={accountOf(statement)}
             />
           ))}
-          <EveryoneCame statements={inView} />
-          <BacklogNotices />
-          {/* Below the tiles, so that coming and going never moves one under a finger. */}
-          <CopyFailure />
-          <BackupOffer />
-          <ArchivedHelpers statements={statements.filter(isPutAway)} />
+          <BelowTheFold>
+            <EveryoneCame statements={inView} />
+            <BacklogNotices />
+            {/* Below the tiles, so that coming and going never moves one under a finger. */}
+            <CopyFailure />
+            <BackupOffer />
+            <ArchivedHelpers statements={statements.filter(isPutAway)} />
+          </BelowTheFold>
         </>
       )}
     </Screen>
