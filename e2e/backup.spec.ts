@@ -168,7 +168,7 @@ test('a restore that outgrows the browser’s quota leaves the old data', async 
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + 500_000 });
   await pickFile(page, largeBackup({ helpers: 4, days: 2000 }));
   await page.getByTestId('restore-confirm').click();
-  await expect(page.getByTestId('restore-error')).toContainText(/storage may be full/);
+  await expect(page.getByTestId('restore-error')).toContainText(/storage (is|may be) full/);
 
   await browser.send('Storage.overrideQuotaForOrigin', { origin });
   expect(await recordsOn(page)).toEqual(before);

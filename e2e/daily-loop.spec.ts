@@ -69,6 +69,31 @@ test('a mark at 05:00 in India is for that date, and a double tap marks once', a
   await expect(button(page, /^1 October, morning, not marked/)).toBeVisible();
 });
 
+test('a mark reverts while storage is full, and is kept once there is room', async ({
+  page,
+  context,
+  baseURL: origin,
+}) => {
+  await openAt(page, '2026-06-30T21:00:00');
+  const id = await addHelper(page);
+  await tap(page, 'Back');
+  const [morning, evening] = ['AM', 'PM'].map((shift) => page.getByTestId(`shift-${id}-${shift}`));
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  // An open file keeps the room that it has already been given.
+  await page.reload();
+  await morning.click();
+  await expect(page.getByTestId('toast')).toContainText(/storage (is|may be) full/);
+  await expect(morning).toHaveAccessibleName(/not marked/);
+
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  await evening.click();
+  await expect(page.getByTestId('toast')).toContainText('evening marked present');
+  await page.reload();
+  await expect(evening).toHaveAccessibleName(/evening, present/);
+  await expect(morning).toHaveAccessibleName(/not marked/);
+});
+
 test('an app left open overnight moves to the new day', async ({ page }) => {
   await openAt(page, '2026-06-30T21:00:00');
   const id = await addHelper(page);

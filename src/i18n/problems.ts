@@ -58,8 +58,8 @@ export function causeOf(error: unknown): string {
 export function failureText(words: Words, error: unknown) {
   if (error instanceof Refusal) return refusalText(words, error.reason);
   const cause = causeOf(error);
-  if (/disk is full|quota/i.test(cause)) return words.t('failures.diskFull');
-  // In a browser, SQLite reports a full quota as it does any other failed write.
+  if (/disk is full|no space|quota/i.test(cause)) return words.t('failures.diskFull');
+  // In some browsers, SQLite reports a full quota as it does any other failed write.
   return words.t(/I\/O error/.test(cause) ? 'failures.writeFailed' : 'failures.notSaved', {
     cause,
   });
