@@ -3,12 +3,14 @@ import { expect, test } from '@playwright/test';
 import { en } from '../src/i18n/en';
 import { hi } from '../src/i18n/hi';
 import { mr } from '../src/i18n/mr';
+import { drawInPhoneFonts } from './support/fonts';
 import { layoutFaults, scaleText } from './support/layout';
 import { tourOf } from './support/tour';
 
 const PARTS = Object.keys(tourOf());
 
 async function expectFits(page, stop) {
+  await page.evaluate(() => document.fonts.ready);
   for (const scale of [2, 1]) {
     await page.evaluate(scaleText, scale);
     expect.soft(await page.evaluate(layoutFaults), `${stop}, text × ${scale}`).toEqual([]);
@@ -30,6 +32,7 @@ async function expectNothingSerious(page, stop) {
 }
 
 test.use({ viewport: { width: 320, height: 640 } });
+test.beforeEach(({ page }) => drawInPhoneFonts(page));
 
 for (const part of PARTS) {
   test(`${part}: axe finds nothing serious in either theme, and everything fits`, ({ page }) =>
