@@ -77,6 +77,8 @@ test('a mark reverts while storage is full, and is kept once there is room', asy
   await openAt(page, '2026-06-30T21:00:00');
   const id = await addHelper(page);
   await tap(page, 'Back');
+  // Back is still under way after the tap, and would abort the reload.
+  await expect(page).toHaveURL('/');
   const [morning, evening] = ['AM', 'PM'].map((shift) => page.getByTestId(`shift-${id}-${shift}`));
   const browser = await context.newCDPSession(page);
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });

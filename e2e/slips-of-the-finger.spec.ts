@@ -26,6 +26,7 @@ test('a double tap on Save doesn’t reach the Undo that takes its place', async
   const undo = button(page, 'Undo');
   await doubleTap(page, button(page, 'Save'), { x: 295, y: 24 }, () => expect(undo).toBeVisible());
   await expect(undo).toBeVisible();
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(page.getByText('Advance left ₹500')).toBeVisible();
 });

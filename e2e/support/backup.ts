@@ -22,5 +22,8 @@ export async function restoreFile(page, file) {
 export async function saveBackup(page) {
   const downloading = page.waitForEvent('download');
   await page.getByTestId('backup-save').click();
-  return readFileSync(await (await downloading).path(), 'utf8');
+  const download = await downloading;
+  // The progress bar outlasts the download, and everything below it moves when it goes.
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  return readFileSync(await download.path(), 'utf8');
 }
